@@ -1,0 +1,16 @@
+const { join } = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders.push(join(__dirname, "../rules"));
+// The browser's encrypted database is SQLite compiled to WebAssembly.
+config.resolver.assetExts.push("wasm");
+
+module.exports = withNativeWind(config, {
+  input: join(__dirname, "src/styles/global.css"),
+  configPath: join(__dirname, "tailwind.config.cjs"),
+  // The default of 14 would make every size an eighth smaller on a phone than in a browser.
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
