@@ -1,0 +1,14 @@
+import { PostgresDialect } from "kysely";
+import pg from "pg";
+
+export function postgresDialect(url, onError) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+  });
+  // Without a listener, a dropped connection ends the process. The pool
+  // reports idle connections; a busy one fails its query as well.
+  pool.on("error", onError);
+  pool.on("connect", (client) => client.on("error", () => {}));
+  return new PostgresDialect({ pool });
+}
