@@ -1,0 +1,43 @@
+// What the office should hear about an answer.
+import { isSameValue } from "./answers.js";
+import { describeAnswer, describeValue } from "./describe.js";
+import { formatRange } from "./numbers.js";
+import { shorten } from "./shorten.js";
+
+const answerOf = (item) => shorten(describeAnswer(item));
+
+const FLAG_WORDS = {
+  outOfRange: (item) =>
+    item.outOfRange &&
+    `${answerOf(item)} (should be ${formatRange(item.range, item.step.unit)})`,
+  implausible: (item) => item.implausible && `${answerOf(item)} looks wrong`,
+  problem: (item) => item.problem && answerOf(item),
+  // Flags outlive an account's deletion, so these reasons are left out of them.
+  cantDo: (item) =>
+    item.cantDo && (item.step.identifiesWorker ? "Can't do" : answerOf(item)),
+  changedFact: (item) =>
+    item.remembered &&
+    !isSameValue(item.value, item.remembered.value) &&
+    `Changed from ${shorten(describeValue(item.step, item.remembered.value))} to ${answerOf(item)}`,
+  doseChanged: (item) =>
+    item.doses?.rowsToCheck.length > 0 &&
+    "A reading or the volume changed after a dose was taken. Check the amount",
+};
+
+const FLAG_KINDS = Object.keys(FLAG_WORDS);
+
+/** The flags that an asked item raises. */
+export function flagsOf(item) {
+  const flags = [];
+  for (const kind of FLAG_KINDS) {
+    const words = FLAG_WORDS[kind](item);
+    if (!words) continue;
+    flags.push({
+      kind,
+      stepId: item.step.id,
+      partId: item.part?.id ?? null,
+      message: `${item.title}${item.title.endsWith("?") ? "" : ":"} ${words}`,
+    });
+  }
+  return flags;
+}

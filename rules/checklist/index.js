@@ -1,0 +1,33 @@
+export { CALCULATIONS } from "./calculations.js";
+export { CHEMICALS } from "./chemicals.js";
+export { CONDITION_OPS } from "./conditions.js";
+export { describeAnswer, describeMaterial, describeValue } from "./describe.js";
+export { evaluateChecklist, sectionRuns } from "./evaluate.js";
+export { flagsOf } from "./flags.js";
+export { slotId } from "./items.js";
+export { latestMemory, memoryFromVisit, reliedBasis } from "./memory.js";
+export {
+  formatAmount,
+  formatNumber,
+  formatRange,
+  isImplausible,
+  isOutside,
+  likelyMeant,
+  parseReading,
+} from "./numbers.js";
+export { numberedPartNames } from "./parts.js";
+export {
+  answerFields,
+  basisSchema,
+  materialRowSchema,
+  memoryEntrySchema,
+} from "./recordSchemas.js";
+export { saturationIndex } from "./saturationIndex.js";
+export { STEP_TYPES } from "./schemaFields.js";
+export { templateProblems } from "./templateProblems.js";
+export {
+  sectionSchema,
+  stepSchema,
+  templateContentSchema,
+} from "./templateSchema.js";
+export { visitLines } from "./visitLines.js";

@@ -1,0 +1,41 @@
+// The item on which a worker says which pools, zones or rooms a site has.
+
+const comparable = (name) => name.toLowerCase().replace(/\s+/g, "");
+
+function isUnusedAmong(parts) {
+  const used = new Set(parts.map(({ name }) => comparable(name)));
+  return (name) => !used.has(comparable(name));
+}
+
+/** A step of its own type, so that every item can be handled by its step. */
+export const partsStep = ({ id, repeat }) => ({
+  id,
+  type: "parts",
+  label: `Add each ${repeat.noun.toLowerCase()} here`,
+  required: true,
+});
+
+export function partsFields(section, parts) {
+  const hasParts = parts.length > 0;
+  // It stays a step of this visit while the worker is still adding the first ones.
+  const isKnown = parts.some((part) => !part.added);
+  return {
+    state: isKnown ? "remembered" : "asked",
+    title: section.repeat.noun,
+    value: hasParts ? parts.map(({ name }) => name) : null,
+    done: hasParts,
+    needs: hasParts ? null : "Add at least one",
+    parts,
+    suggestedNames: section.repeat.suggestions.filter(isUnusedAmong(parts)),
+  };
+}
+
+/** The next `count` free names of "Zone 1", "Zone 2", … for a parts item. */
+export function numberedPartNames({ section, parts }, count) {
+  return Array.from(
+    { length: parts.length + count },
+    (_, index) => `${section.repeat.noun} ${index + 1}`,
+  )
+    .filter(isUnusedAmong(parts))
+    .slice(0, count);
+}
