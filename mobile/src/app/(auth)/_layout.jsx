@@ -1,0 +1,2 @@
+/** Signing in and joining a company, by route name. */
+export default {};

@@ -1,0 +1,2 @@
+/** The screens of one job, by route name. */
+export default {};

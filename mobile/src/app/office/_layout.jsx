@@ -1,0 +1,2 @@
+/** The screens for owners and dispatchers, by route name. */
+export default {};

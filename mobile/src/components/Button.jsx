@@ -1,0 +1,56 @@
+import { ActivityIndicator, View } from "react-native";
+import { usePalette } from "@/styles/Theme";
+import { tones } from "@/styles/tones";
+import Icon from "./Icon";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+const variants = {
+  main: { ...tones.dark, outline: "border-ink" },
+  quiet: { ...tones.neutral, outline: "border-edge" },
+  danger: { ...tones.red, outline: "border-red" },
+};
+const unavailable = { ...tones.disabled, outline: tones.disabled.border };
+
+/** `reason` says why the button is disabled, and shows only while it is. */
+export default function Button({
+  title,
+  variant = "main",
+  icon,
+  iconAfter,
+  tall = variant === "main",
+  busy = false,
+  disabled = false,
+  reason,
+  label = title,
+  className = "",
+  ...props
+}) {
+  const palette = usePalette();
+  const { ground, outline, ink } = disabled ? unavailable : variants[variant];
+  return (
+    <View className={`gap-2 ${className}`}>
+      {disabled && reason ? (
+        <Text variant="small" tone="soft" className="text-center">
+          {reason}
+        </Text>
+      ) : null}
+      <Touchable
+        label={label}
+        main={tall}
+        busy={busy}
+        disabled={disabled}
+        accessibilityHint={disabled ? reason : undefined}
+        className={`flex-row items-center justify-center gap-2 rounded-full border-2 px-4 py-1 ${ground} ${outline}`}
+        {...props}
+      >
+        {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
+        {!busy && icon && <Icon icon={icon} tone={ink} />}
+        <Text variant="strong" tone={ink} className="shrink text-center">
+          {title}
+        </Text>
+        {iconAfter && <Icon icon={iconAfter} tone={ink} />}
+      </Touchable>
+    </View>
+  );
+}
