@@ -13,7 +13,7 @@ const layouts = {
   },
   chips: {
     group: "flex-row flex-wrap gap-2",
-    option: "max-w-full justify-center gap-2 rounded-full px-5 py-1",
+    option: "max-w-full justify-center gap-2 rounded-full px-4 py-1",
     words: "shrink",
   },
   split: {
@@ -36,7 +36,7 @@ function Tick({ chosen, multiple }) {
 function Option({ option, chosen, multiple, layout, onPress }) {
   const ink = chosen ? "onInk" : "ink";
   const inRow = layout === "rows";
-  const icon = chosen && !inRow ? Check : option.icon;
+  const icon = chosen && layout === "chips" ? Check : option.icon;
   return (
     <Touchable
       role={multiple ? "checkbox" : "radio"}

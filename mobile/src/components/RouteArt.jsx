@@ -2,9 +2,12 @@ import Svg, { Circle, G, Path } from "react-native-svg";
 import { mark } from "@/assets/mark";
 import { usePalette } from "@/styles/Theme";
 
-const streets =
-  "M-80 58H440M-80 150H440M52-60V260M150-60V260M262-60V260M340-60V260";
-const driven = "M-80 150H132q18 0 18-18V104";
+// The streets run far past the view box, so that they fill a picture of any shape.
+const streets = [
+  ...[-126, -34, 58, 150, 242, 334].map((y) => `M-300 ${y}H660`),
+  ...[-46, 52, 150, 262, 340, 438].map((x) => `M${x}-300V500`),
+].join("");
+const driven = "M-300 150H132q18 0 18-18V104";
 const ahead = "M150 104V76q0-18 18-18h20q18 0 18 18v56q0 18 18 18h38";
 const stops = [
   [52, 150],

@@ -42,6 +42,7 @@ export { default as ListChecks } from "lucide-react-native/icons/list-checks";
 export { default as LocateFixed } from "lucide-react-native/icons/locate-fixed";
 export { default as Lock } from "lucide-react-native/icons/lock";
 export { default as LogOut } from "lucide-react-native/icons/log-out";
+export { default as MapPin } from "lucide-react-native/icons/map-pin";
 export { default as MessageSquare } from "lucide-react-native/icons/message-square";
 export { default as Minus } from "lucide-react-native/icons/minus";
 export { default as Navigation } from "lucide-react-native/icons/navigation";
