@@ -1,1 +1,2 @@
 export * from "./checklist/index.js";
+export * from "./starters/index.js";

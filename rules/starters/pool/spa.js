@@ -1,0 +1,62 @@
+import {
+  check,
+  choice,
+  every,
+  must,
+  problem,
+  section,
+  starter,
+} from "../authoring.js";
+import { afterPhoto, officeNote } from "../commonSteps.js";
+import { chemicalsWithDoses } from "./chemicals.js";
+import {
+  FOR_EACH_POOL,
+  IN_A_SPA,
+  poolOrSpa,
+  sanitiser,
+  volume,
+  waterLook,
+  waterTemperature,
+  waterTests,
+} from "./water.js";
+
+// A site's pool is a part of the same kind, and this visit passes it over.
+const FOR_EACH_SPA = { ...FOR_EACH_POOL, ...IN_A_SPA };
+
+export const spaService = starter({
+  slug: "pool-spa",
+  trade: "pool",
+  name: "Spa service",
+  sections: [
+    section("This site", [poolOrSpa], FOR_EACH_POOL),
+    section(
+      "Test the water",
+      [
+        volume,
+        sanitiser,
+        waterLook,
+        { ...waterTemperature, picks: [90, 96, 98, 100, 101, 102, 104, 106] },
+        ...waterTests.filter((step) => step !== waterTemperature),
+      ],
+      FOR_EACH_SPA,
+    ),
+    section(
+      "Clean and treat",
+      [
+        check("Waterline wiped?"),
+        choice("Filter", ["Rinsed", "Replaced", problem("Needs replacing")]),
+        must("Drained and refilled?", {
+          help: "Due every 90 days. If not today, it stays due.",
+          ...every(90),
+        }),
+        chemicalsWithDoses,
+        must("Cover on and locked?"),
+      ],
+      FOR_EACH_SPA,
+    ),
+    section("Before you leave", [
+      afterPhoto,
+      officeNote("Cover is waterlogged", "Not heating", "Jets are weak"),
+    ]),
+  ],
+});
