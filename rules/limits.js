@@ -24,6 +24,7 @@ export const LIMITS = {
   photosPerStep: 10,
   photoLongEdge: 1600,
   photoBytes: 5_000_000,
+  usesPerInvite: 1000,
   itemsPerPush: 1000,
   requestBytes: 4_000_000,
 };

@@ -1,1 +1,3 @@
-export const migrations = {};
+import * as accounts from "./001-accounts.js";
+
+export const migrations = { "001-accounts": accounts };

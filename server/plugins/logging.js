@@ -1,0 +1,34 @@
+// A URL can hold an invite code or a sign-in code, and an error's message can
+// quote a customer's row. So the log has the route's pattern, and an error's
+// kind and stack frames.
+import fastifyPlugin from "fastify-plugin";
+
+const describeError = (error) => ({
+  type: error.constructor.name,
+  code: error.code,
+  reason: error.reason,
+  frames: error.stack?.match(/^ {4}at .*:\d+:\d+\)?$/gm)?.map((f) => f.trim()),
+});
+
+export const loggerOptions = ({ logLevel = "silent", logStream }) => ({
+  level: logLevel,
+  stream: logStream,
+  serializers: {
+    err: describeError,
+    req: ({ method }) => ({ method }),
+  },
+});
+
+export const requestLog = fastifyPlugin(async (app) => {
+  app.addHook("onResponse", async (request, reply) => {
+    request.log.info(
+      {
+        method: request.method,
+        route: request.routeOptions.url,
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+      },
+      "request",
+    );
+  });
+});

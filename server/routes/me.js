@@ -1,0 +1,12 @@
+import { profileSchema } from "../../rules/accounts.js";
+import { describeAccount, rename } from "../services/profile.js";
+
+export async function meRoutes(app) {
+  const { context } = app;
+
+  app.get("/me", ({ caller }) => describeAccount(context, caller));
+
+  app.patch("/me", { schema: { body: profileSchema } }, ({ caller, body }) =>
+    rename(context, caller, body),
+  );
+}

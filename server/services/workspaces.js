@@ -1,0 +1,63 @@
+import { randomUUID } from "node:crypto";
+import { refusal } from "../errors.js";
+import { revokeInvites } from "../queries/invites.js";
+import {
+  activateMembership,
+  endMemberships,
+  findActiveMembership,
+} from "../queries/memberships.js";
+import { lockUser, updateUser } from "../queries/users.js";
+import {
+  insertWorkspace,
+  nextRevision,
+  updateWorkspace,
+} from "../queries/workspaces.js";
+import { changeWorkspace } from "./access.js";
+import { describePlace } from "./profile.js";
+
+/** Starting work again withdraws a request to be deleted. */
+export async function admit(trx, { now, ...membership }) {
+  await activateMembership(trx, {
+    id: randomUUID(),
+    joinedAt: now.toISOString(),
+    ...membership,
+  });
+  await updateUser(trx, membership.userId, { deleteRequestedAt: null });
+}
+
+export const createWorkspace = (
+  { db, now },
+  { userId },
+  { id: workspaceId = randomUUID(), name },
+) =>
+  db.transaction().execute(async (trx) => {
+    await lockUser(trx, userId);
+    const current = await findActiveMembership(trx, userId);
+    const isRepeat =
+      current?.workspaceId === workspaceId && current.role === "owner";
+    if (isRepeat) return describePlace(trx, userId);
+    if (current) throw refusal("already_in_workspace");
+
+    const created = await insertWorkspace(trx, {
+      id: workspaceId,
+      name,
+      ownerId: userId,
+      createdAt: now().toISOString(),
+    });
+    if (!created) throw refusal("workspace_id_taken");
+    const rev = await nextRevision(trx, workspaceId);
+    await admit(trx, { workspaceId, userId, role: "owner", rev, now: now() });
+    return describePlace(trx, userId);
+  });
+
+export async function shutDown(trx, { workspaceId, rev, now }) {
+  const closedAt = now.toISOString();
+  await endMemberships(trx, { workspaceId, removedAt: closedAt, rev });
+  await revokeInvites(trx, { workspaceId });
+  await updateWorkspace(trx, workspaceId, { closedAt });
+}
+
+export const closeWorkspace = (context, caller) =>
+  changeWorkspace(context, caller, "owner", (trx, locked) =>
+    shutDown(trx, { ...locked, now: context.now() }),
+  );

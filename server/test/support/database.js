@@ -1,0 +1,34 @@
+import { randomUUID } from "node:crypto";
+import pg from "pg";
+import { openDatabase } from "../../database/open.js";
+
+const adminUrl = process.env.TEST_DATABASE_URL;
+
+async function asAdmin(statement) {
+  const client = new pg.Client(adminUrl);
+  await client.connect();
+  try {
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+/** An empty database: on PostgreSQL if TEST_DATABASE_URL is set, else in memory. */
+export async function openTestDatabase() {
+  if (!adminUrl) {
+    const db = await openDatabase({ file: ":memory:" });
+    return { db, close: () => db.destroy() };
+  }
+  const name = `test_${randomUUID().replaceAll("-", "")}`;
+  await asAdmin(`create database ${name}`);
+  const url = Object.assign(new URL(adminUrl), { pathname: name }).href;
+  const db = await openDatabase({ url });
+  return {
+    db,
+    async close() {
+      await db.destroy();
+      await asAdmin(`drop database ${name} with (force)`);
+    },
+  };
+}
