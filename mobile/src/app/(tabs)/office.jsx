@@ -1,5 +1,38 @@
+import {
+  CalendarDays,
+  ClipboardCheck,
+  Download,
+  Flag,
+  ListChecks,
+  MapPin,
+  Users,
+} from "@/components/icons";
+import Row from "@/components/Row";
+import RowGroup from "@/components/RowGroup";
 import Screen from "@/components/Screen";
 
-export default function OfficeScreen() {
-  return <Screen title="Office" />;
+export default function OfficeScreen({ navigation }) {
+  const link = (route, icon, title, props) => (
+    <Row
+      icon={icon}
+      title={title}
+      onPress={() => navigation.navigate(route)}
+      {...props}
+    />
+  );
+  return (
+    <Screen title="Office">
+      <RowGroup title="Jobs">
+        {link("Attention", Flag, "Needs attention")}
+        {link("DayBoard", CalendarDays, "Day board")}
+        {link("FinishedJobs", ClipboardCheck, "Finished jobs")}
+      </RowGroup>
+      <RowGroup title="Company">
+        {link("Customers", MapPin, "Customers and sites")}
+        {link("Templates", ListChecks, "Checklists")}
+        {link("Members", Users, "Members and codes")}
+        {link("Export", Download, "Export answers")}
+      </RowGroup>
+    </Screen>
+  );
 }
