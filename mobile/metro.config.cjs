@@ -1,6 +1,7 @@
 const { join } = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
+const { rem } = require("./src/styles/metrics.js");
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders.push(join(__dirname, "../rules"));
@@ -10,7 +11,6 @@ config.resolver.assetExts.push("wasm");
 module.exports = withNativeWind(config, {
   input: join(__dirname, "src/styles/global.css"),
   configPath: join(__dirname, "tailwind.config.cjs"),
-  // The default of 14 would make every size an eighth smaller on a phone than in a browser.
-  inlineRem: 16,
+  inlineRem: rem,
   disableTypeScriptGeneration: true,
 });

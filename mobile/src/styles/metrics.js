@@ -1,3 +1,6 @@
+/** What one of Tailwind's rems is worth. NativeWind's own 14 would shrink every size on a phone. */
+export const rem = 16;
+
 /** In points. `target` is the least a gloved thumb can hit; `main` is a screen's main action. */
 export const sizes = { target: 56, main: 64, phone: 480 };
 

@@ -1,0 +1,22 @@
+import { execFileSync } from "node:child_process";
+import { join } from "node:path";
+import { StyleSheet } from "react-native-css-interop";
+import { cssToReactNativeRuntime } from "react-native-css-interop/dist/css-to-rn";
+import "react-native-css-interop/dist/runtime/components";
+import { rem } from "@/styles/metrics";
+
+/** Does what Metro does for a phone, so that classes become styles in this test file. */
+export default function compileStyles() {
+  const mobile = join(expect.getState().testPath, "../../..");
+  const tailwind = join(mobile, "../node_modules/tailwindcss/lib/cli.js");
+  const css = execFileSync(
+    process.execPath,
+    [tailwind, "--input", "src/styles/global.css"],
+    {
+      cwd: mobile,
+      env: { ...process.env, NATIVEWIND_OS: "ios" },
+      stdio: "pipe",
+    },
+  );
+  StyleSheet.registerCompiled(cssToReactNativeRuntime(css, { inlineRem: rem }));
+}
