@@ -50,22 +50,52 @@ export const evaluateVisit = ({ visit, results, basis, ...rest }) =>
 
 export const finishedAtOf = (visit) => visit.completedAt ?? visit.skippedAt;
 
-/** A finished visit as the site's history shows it. */
-export const summariseVisit = ({ visit, template, evaluation }) => ({
-  id: visit.id,
-  jobId: visit.jobId,
-  date: visit.date,
-  status: visit.status,
-  templateName: template.name,
-  finishedAt: finishedAtOf(visit),
-  skipReason: visit.skipReason,
-  lines: visit.status === "completed" ? visitLines(evaluation) : [],
-});
+/**
+ * What a finished visit gives its site's memory. `at` dates the values, and a
+ * skipped visit needs no evaluation.
+ */
+export function rememberedOf({ visit, template, evaluation, at }) {
+  const completed = visit.status === "completed";
+  const finishedAt = at ?? finishedAtOf(visit);
+  const { id, jobId, date, status, skipReason } = visit;
+  return {
+    entries: completed
+      ? memoryFromVisit(evaluation, { visitId: id, at: finishedAt, date })
+      : [],
+    summary: {
+      id,
+      jobId,
+      date,
+      status,
+      templateName: template.name,
+      finishedAt,
+      skipReason,
+      lines: completed ? visitLines(evaluation) : [],
+    },
+  };
+}
 
-export const memoryOfVisit = ({ visit, evaluation, at = visit.completedAt }) =>
-  visit.status === "completed"
-    ? memoryFromVisit(evaluation, { visitId: visit.id, at, date: visit.date })
-    : [];
+/** A site's memory with these `rememberedOf` visits in it. Safe to repeat. */
+export function withVisits(siteMemory, remembered) {
+  const ids = new Set(remembered.map(({ summary }) => summary.id));
+  return {
+    ...siteMemory,
+    entries: latestMemory([
+      ...siteMemory.entries.filter((entry) => !ids.has(entry.visitId)),
+      ...remembered.flatMap(({ entries }) => entries),
+    ]),
+    recentVisits: [
+      ...siteMemory.recentVisits.filter((visit) => !ids.has(visit.id)),
+      ...remembered.map(({ summary }) => summary),
+    ]
+      .sort((a, b) => (a.finishedAt + a.id < b.finishedAt + b.id ? 1 : -1))
+      .slice(0, RECENT_VISITS),
+  };
+}
+
+/** `record` is what `rememberedOf` takes. */
+export const rememberVisit = (siteMemory, record) =>
+  withVisits(siteMemory, [rememberedOf(record)]);
 
 export const memoryOfFact = (fact) => ({
   partId: fact.partId ?? null,
@@ -77,21 +107,3 @@ export const memoryOfFact = (fact) => ({
   date: fact.date ?? fact.recordedAt.slice(0, 10),
   visitId: null,
 });
-
-/** A site's memory with one more finished visit in it. Safe to repeat. */
-export function rememberVisit(siteMemory, record) {
-  const { id } = record.visit;
-  return {
-    ...siteMemory,
-    entries: latestMemory([
-      ...siteMemory.entries.filter((entry) => entry.visitId !== id),
-      ...memoryOfVisit(record),
-    ]),
-    recentVisits: [
-      summariseVisit(record),
-      ...siteMemory.recentVisits.filter((visit) => visit.id !== id),
-    ]
-      .sort((a, b) => (a.finishedAt < b.finishedAt ? 1 : -1))
-      .slice(0, RECENT_VISITS),
-  };
-}
