@@ -9,13 +9,17 @@ const named = (noun, index, name) =>
     ? `${noun} ${index + 1}, "${name.trim()}"`
     : `${noun} ${index + 1}`;
 
-const stepProblem = (step, index, words) => ({
+const stepProblem = (step, index, words, path = []) => ({
   stepId: step?.id,
+  path,
+  reason: words,
   message: `${named("Step", index, step?.label)}: ${words}`,
 });
 
-const sectionProblem = (section, index, words) => ({
+const sectionProblem = (section, index, words, path = []) => ({
   sectionId: section?.id,
+  path,
+  reason: words,
   message: `${named("Section", index, section?.title)}: ${words}`,
 });
 
@@ -30,9 +34,13 @@ function shapeProblem(content, { path, message }) {
   const [list, index, ...rest] = path;
   const about = (field) =>
     field.length > 0 ? `${message} (${fieldWords(field)})` : message;
-  if (index === undefined) return { message: about(path) };
+  if (index === undefined)
+    return { path, reason: message, message: about(path) };
   const problemAt = list === "steps" ? stepProblem : sectionProblem;
-  return problemAt(content[list][index], index, about(rest));
+  return {
+    ...problemAt(content[list][index], index, about(rest), rest),
+    reason: message,
+  };
 }
 
 /** Gives, for a step's position, what references from there can reach. */
@@ -63,7 +71,7 @@ function* identityProblems({ steps, sections }) {
       yield stepProblem(step, index, "Its id is used twice");
     } else if (keys.has(step.key)) {
       const words = `It has the same key as "${keys.get(step.key)}"`;
-      yield stepProblem(step, index, words);
+      yield stepProblem(step, index, words, ["key"]);
     }
     if (step.sectionId && !sectionIds.has(step.sectionId)) {
       yield stepProblem(step, index, "Its section was deleted");
@@ -77,7 +85,8 @@ function* sectionProblems(template, placeAt) {
   const runs = groupBy(sectionRuns(template), ({ section }) => section);
   for (const [index, section] of template.sections.entries()) {
     const [run, apart] = runs.get(section) ?? [];
-    const problem = (words) => sectionProblem(section, index, words);
+    const problem = (words, path) =>
+      sectionProblem(section, index, words, path);
     if (!run) {
       yield problem("It has no steps");
       continue;
@@ -86,7 +95,9 @@ function* sectionProblems(template, placeAt) {
       yield problem(`"${apart.steps[0].label}" is apart from its other steps`);
     }
     const place = placeAt(template.steps.indexOf(run.steps[0]));
-    yield* [...conditionProblems(section.when, place)].map(problem);
+    for (const words of conditionProblems(section.when, place)) {
+      yield problem(words, ["when"]);
+    }
   }
 }
 
@@ -106,12 +117,14 @@ function* sharedKeyProblems({ steps }, otherTemplates) {
       );
     if (!clash) continue;
     const words = `It shares its history with "${clash.other.label}" in ${clash.name}, so it needs the same type and unit`;
-    yield stepProblem(step, index, words);
+    yield stepProblem(step, index, words, ["key"]);
   }
 }
 
 /**
- * Why a template cannot be saved, as [{stepId?, sectionId?, message}].
+ * Why a template cannot be saved, as [{stepId?, sectionId?, path, reason, message}].
+ * `path` is the field at fault within its step or section, and `reason` is the
+ * message without the names, to show beside that field.
  * `content` may be an unparsed draft. `otherTemplates` are the current
  * versions of the workspace's other templates.
  */
@@ -124,8 +137,8 @@ export function templateProblems(content, otherTemplates = []) {
     ...identityProblems(template),
     ...sectionProblems(template, placeAt),
     ...template.steps.flatMap((step, index) =>
-      [...stepProblems(step, placeAt(index))].map((words) =>
-        stepProblem(step, index, words),
+      [...stepProblems(step, placeAt(index))].map(([path, words]) =>
+        stepProblem(step, index, words, path),
       ),
     ),
     ...sharedKeyProblems(template, otherTemplates),
