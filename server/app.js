@@ -10,6 +10,8 @@ import { authRoutes } from "./routes/auth.js";
 import { healthRoutes } from "./routes/health.js";
 import { meRoutes } from "./routes/me.js";
 import { memberRoutes } from "./routes/members.js";
+import { photoRoutes } from "./routes/photos.js";
+import { syncRoutes } from "./routes/sync.js";
 import { workspaceRoutes } from "./routes/workspaces.js";
 
 const PLUMBING = [refusals, requestLog, bodies, authentication, rateLimits];
@@ -20,6 +22,8 @@ const ROUTES = [
   meRoutes,
   workspaceRoutes,
   memberRoutes,
+  syncRoutes,
+  photoRoutes,
 ];
 
 /**

@@ -24,6 +24,10 @@ const CATALOGUE = {
   too_many_tries: [429, "Too many wrong codes. Try again in 15 minutes."],
   member_unknown: [404, "That person is not a member of this company."],
   owner_must_stay: [409, "The owner must hand over or close the company."],
+
+  photo_unknown: [404, "The server does not have this photo."],
+  photo_deleted: [410, "This photo has been deleted."],
+  photo_unreadable: [400, "The bytes are not the JPEG or PNG that they claim."],
 };
 
 export class Refusal extends Error {

@@ -1,3 +1,4 @@
 import * as accounts from "./001-accounts.js";
+import * as work from "./002-work.js";
 
-export const migrations = { "001-accounts": accounts };
+export const migrations = { "001-accounts": accounts, "002-work": work };

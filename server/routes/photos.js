@@ -1,0 +1,44 @@
+import { z } from "zod";
+import { LIMITS, uuid } from "../../rules/index.js";
+import { refusal } from "../errors.js";
+import { PHOTO_TYPES, readPhoto, receivePhoto } from "../services/photos.js";
+
+const schema = { params: z.object({ id: uuid }) };
+
+export async function photoRoutes(app) {
+  const { context } = app;
+
+  app.removeAllContentTypeParsers();
+  for (const contentType of Object.keys(PHOTO_TYPES)) {
+    app.addContentTypeParser(
+      contentType,
+      { parseAs: "buffer" },
+      async (request, bytes) => ({ contentType, bytes }),
+    );
+  }
+
+  app.post(
+    "/photos/:id",
+    { schema, bodyLimit: LIMITS.photoBytes },
+    ({ caller, params, body }) => {
+      if (!body) throw refusal("photo_unreadable");
+      return receivePhoto(context, caller, { ...params, ...body });
+    },
+  );
+
+  app.get(
+    "/photos/:id",
+    { schema, config: { access: "member" } },
+    async ({ caller, params }, reply) => {
+      const { contentType, bytes } = await readPhoto(
+        context,
+        caller,
+        params.id,
+      );
+      return reply
+        .type(contentType)
+        .header("x-content-type-options", "nosniff")
+        .send(bytes);
+    },
+  );
+}

@@ -1,0 +1,111 @@
+// The lists that one download reads, in order. Each is {read, take, addTo}.
+import { addDays, format, parseISO } from "date-fns";
+import {
+  allChanges,
+  changedJobs,
+  jobsDated,
+  memberChanges,
+  neededChanges,
+  ownJobsToday,
+  startedJobs,
+} from "../../queries/changes.js";
+import { addJobNeeds } from "./jobNeeds.js";
+
+const DAYS_IN_VIEW = {
+  worker: { back: 7, ahead: 14 },
+  office: { back: 30, ahead: 60 },
+};
+
+const SITE_TABLES = ["customers", "sites", "siteParts", "siteMemories"];
+const VISIT_TABLES = ["visits", "results", "photos"];
+
+// A job that enters the view brings about this many rows with it.
+const ROWS_PER_JOB = 20;
+const LONGEST_ROUTE = 200;
+
+export const dayAfter = (day, days) =>
+  format(addDays(parseISO(day), days), "yyyy-MM-dd");
+
+export function windowAround(day, office) {
+  const { back, ahead } = DAYS_IN_VIEW[office ? "office" : "worker"];
+  return { from: dayAfter(day, -back), to: dayAfter(day, ahead) };
+}
+
+/** `held` is the {rev, day} that the phone has, if any; `goal` is what it will have. */
+export function listsToRead(db, viewer, { held, goal }) {
+  const since = held?.rev ?? 0;
+  const heldWindow = held && windowAround(held.day, viewer.office);
+
+  const wasInView = ({ scopeRev, date }) =>
+    held &&
+    scopeRev <= since &&
+    date >= heldWindow.from &&
+    date <= heldWindow.to;
+
+  const jobList = (read, officeHolds) => ({
+    read,
+    take: (room) => Math.ceil(room / ROWS_PER_JOB),
+    async addTo(page, jobs) {
+      for (const job of jobs) {
+        if (job.inView) page.add("jobs", job);
+        else if (held) page.addGone("jobs", job);
+      }
+      const entering = jobs.filter((job) => job.inView && !wasInView(job));
+      const holds = viewer.office ? officeHolds : 0;
+      await addJobNeeds(db, page, entering, { viewer, holds });
+    },
+  });
+
+  const rowList = (table, read) => ({
+    read,
+    take: (room) => room,
+    addTo(page, rows) {
+      for (const row of rows) {
+        // Only the office is told of deleted records that it has no job for.
+        const isGone = VISIT_TABLES.includes(table)
+          ? row.deletedAt
+          : row.deletedAt && row.stillNeeded === 0;
+        if (!isGone) page.add(table, row);
+        else if (held) page.addGone(table, row);
+      }
+    },
+  });
+
+  const all = (table) => rowList(table, allChanges(db, table, viewer, since));
+  const needed = (table) =>
+    rowList(table, neededChanges(db, table, viewer, since));
+
+  const first = [
+    rowList("memberships", memberChanges(db, viewer, held ? since : -1)),
+    {
+      ...jobList(ownJobsToday(db, viewer, since), since),
+      take: () => LONGEST_ROUTE,
+    },
+  ];
+  const officeRecords = viewer.office
+    ? ["templateVersions", ...SITE_TABLES].map(all)
+    : [];
+  const laterJobs = (read) => jobList(read, goal.rev);
+
+  if (!held) {
+    return [
+      ...first,
+      jobList(startedJobs(db, viewer), since),
+      ...officeRecords,
+      laterJobs(jobsDated(db, viewer, viewer.window)),
+    ];
+  }
+  const newDay = held.day !== goal.day;
+  return [
+    ...first,
+    ...(viewer.office ? officeRecords : SITE_TABLES.map(needed)),
+    laterJobs(changedJobs(db, viewer, since)),
+    ...(newDay
+      ? [
+          laterJobs(jobsDated(db, viewer, viewer.window, heldWindow)),
+          laterJobs(jobsDated(db, viewer, heldWindow, viewer.window)),
+        ]
+      : []),
+    ...VISIT_TABLES.map(needed),
+  ];
+}

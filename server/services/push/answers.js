@@ -1,0 +1,131 @@
+// Answers and photos, each filed under its sender's own visit.
+import {
+  answerFields,
+  derivedId,
+  LIMITS,
+  pickFields,
+} from "../../../rules/index.js";
+import { deletePhotoBytes } from "../../queries/photos.js";
+import { invalid, Rejected } from "./verdicts.js";
+import { conflictsOf, saveVisit, visitFor, withConflicts } from "./visits.js";
+
+const ANSWER_FIELDS = Object.keys(answerFields);
+
+const sameSlot = (a, b) => a.stepId === b.stepId && a.partId === b.partId;
+
+/**
+ * Where an item belongs: {job, visit, step, slot, stored}. A delete may name
+ * only its row; null if the server has never heard of that row.
+ */
+async function placeOf(push, table, { entityId, op, payload }) {
+  const { rows, sender } = push;
+  let stored = await rows.find(table, entityId);
+  const storedVisit = stored && (await rows.find("visits", stored.visitId));
+  const own = storedVisit?.userId === sender.userId;
+  const named = payload.jobId && payload.stepId;
+  if (!named && !stored) return null;
+  if (stored && !own && (op === "delete" || table === "photos")) {
+    throw new Rejected("forbidden", "This belongs to someone else's visit.");
+  }
+
+  const { jobId, stepId, partId = null } = named ? payload : stored;
+  const job = await rows.require("jobs", jobId, "jobId");
+  const keepsRun = own && (op === "delete" || table === "photos");
+  const run = payload.run ?? (keepsRun ? storedVisit.run : job.run);
+  const visit = await visitFor(push, job, { run: Math.min(run, job.run) });
+  const { content } = await rows.find(
+    "templateVersions",
+    visit.templateVersionId,
+  );
+  const step = content.steps.find(({ id }) => id === stepId);
+  if (!step) throw invalid("stepId: the job's checklist has no such step.");
+
+  // An id that is taken by another visit's answer never replaces that answer.
+  let id = entityId;
+  if (stored && stored.visitId !== visit.id) {
+    if (table === "photos")
+      throw invalid("entityId: another visit has this photo.");
+    id = derivedId(entityId, visit.id);
+    stored = await rows.find(table, id);
+  }
+  const slot = { id, visitId: visit.id, jobId, stepId, partId };
+  return { job, visit, step, slot, stored };
+}
+
+async function touchVisit(push, { job, visit }, late) {
+  const conflicts = await conflictsOf(push, job, visit);
+  if (late) conflicts.push("after_completion");
+  await saveVisit(push, job, withConflicts(visit, conflicts));
+  return conflicts[0];
+}
+
+const isAfterCompletion = (visit, at) =>
+  visit.status === "completed" && at > visit.completedAt;
+
+async function othersInSlot(rows, table, slot) {
+  return (await rows.children(table, slot.visitId)).filter(
+    (row) => sameSlot(row, slot) && !row.deletedAt && !row.late,
+  );
+}
+
+export async function applyResult(push, item) {
+  const { rows, sender, now } = push;
+  const place = await placeOf(push, "results", item);
+  if (!place) return;
+  const { visit, slot, stored } = place;
+  const { recordedAt = now } = item.payload;
+  const clears = item.op === "delete";
+  // A request that timed out can arrive after the one that replaced it.
+  if (item.payload.recordedAt && stored?.recordedAt > recordedAt) return;
+
+  const late =
+    isAfterCompletion(visit, recordedAt) &&
+    (await othersInSlot(rows, "results", slot)).length > 0;
+  const result = {
+    ...slot,
+    answer: clears ? {} : pickFields(item.payload, ANSWER_FIELDS),
+    outOfRange: false,
+    late,
+    recordedAt,
+    deletedAt: clears ? now : null,
+    writtenBy: slot.id === item.entityId && !late ? sender.sessionId : null,
+  };
+  if (late && stored && !stored.late) {
+    // The sender's phone has replaced its copy of the answer that stands.
+    rows.resend("results", { ...stored, writtenBy: null });
+    result.id = derivedId("late", slot.id);
+  }
+  rows.put("results", result);
+  return touchVisit(push, place, late);
+}
+
+export async function applyPhoto(push, item) {
+  const { rows, now } = push;
+  const place = await placeOf(push, "photos", item);
+  if (!place || place.stored?.deletedAt) return;
+  const { visit, step, slot, stored } = place;
+
+  if (item.op === "delete") {
+    const late = Boolean(stored) && visit.status === "completed";
+    if (late) {
+      rows.resend("photos", stored);
+    } else {
+      rows.put("photos", { takenAt: now, ...(stored ?? slot), deletedAt: now });
+      if (stored?.receivedAt) await deletePhotoBytes(rows.trx, slot.id);
+    }
+    return touchVisit(push, place, late);
+  }
+
+  if (step.type !== "photo" && step.type !== "signature") {
+    throw invalid(`stepId: "${step.label}" takes no photos.`);
+  }
+  if (stored) return;
+  const taken = await othersInSlot(rows, "photos", slot);
+  if (taken.length >= LIMITS.photosPerStep) {
+    throw invalid(`A step takes at most ${LIMITS.photosPerStep} photos.`);
+  }
+  const { width, height, takenAt = now } = item.payload;
+  rows.put("photos", { ...slot, width, height, takenAt });
+  const late = isAfterCompletion(visit, takenAt) && taken.length > 0;
+  return touchVisit(push, place, late);
+}

@@ -1,0 +1,173 @@
+import {
+  applyJobChange,
+  derivedId,
+  isFinished,
+  jobSchema,
+  MERGED,
+  OFFICE_JOB_FIELDS,
+  pickFields,
+  POSITION_FIELDS,
+  UNWORKED,
+} from "../../../rules/index.js";
+import { listMembers } from "../../queries/memberships.js";
+import { newestVersion } from "./templates.js";
+import { invalid, parseOrReject, Rejected, Waiting } from "./verdicts.js";
+import { followOfficeChange, recordTransition, visitFor } from "./visits.js";
+
+const SCOPE_FIELDS = ["assigneeId", "date", "siteId", "templateVersionId"];
+const ROUTE_FIELDS = [...OFFICE_JOB_FIELDS, "run", "deletedAt"];
+
+const differs = (before, after, fields) =>
+  fields.some((field) => (before?.[field] ?? null) !== (after[field] ?? null));
+
+const isTransition = (change) =>
+  (change.status && change.status !== "scheduled") ||
+  POSITION_FIELDS.some((field) => change[field]);
+
+const lastVersionByOthers = (job, userId) =>
+  job.changedBy === userId ? job.othersVersion : job.version;
+
+/** The run that a change was made in, for a sender that did not name it. */
+function runOf(job, { run, version, status }) {
+  if (run) return Math.min(run, job.run);
+  // A whole row that was read before the job was finished is no reopen.
+  const sawAt = status === "scheduled" ? job.version : job.runVersion;
+  if (version === undefined || version >= sawAt) return job.run;
+  return status === "scheduled" ? 0 : Math.max(1, job.run - 1);
+}
+
+async function namedVersion(rows, templateId, fields) {
+  if (fields.templateVersionId) {
+    return rows.find("templateVersions", fields.templateVersionId);
+  }
+  if (!fields.templateVersion) return newestVersion(rows, templateId);
+  const versions = await rows.children("templateVersions", templateId);
+  return versions.find(({ version }) => version === fields.templateVersion);
+}
+
+/** Checks what the office's fields point to, and settles the template version. */
+async function checkedOfficeFields(push, job, change) {
+  const { rows } = push;
+  const fields = pickFields(change, OFFICE_JOB_FIELDS);
+  if (fields.siteId) await rows.require("sites", fields.siteId, "siteId");
+  if (fields.assigneeId) {
+    push.members ??= await listMembers(rows.trx, rows.workspaceId);
+    if (!push.members.some(({ userId }) => userId === fields.assigneeId)) {
+      throw invalid("assigneeId: this person is not in the company.");
+    }
+  }
+  const templateId = fields.templateId ?? job.templateId;
+  const keepsVersion =
+    templateId === job?.templateId &&
+    !fields.templateVersionId &&
+    !fields.templateVersion;
+  if (keepsVersion) return fields;
+
+  const version = await namedVersion(rows, templateId, fields);
+  if (!version) throw new Waiting("templateId");
+  if (version.templateId !== templateId) {
+    throw invalid("templateVersionId: this is another checklist's version.");
+  }
+  return {
+    ...fields,
+    templateVersionId: version.id,
+    templateVersion: version.version,
+  };
+}
+
+function saveJob(push, before, after) {
+  const { rows, sender, now } = push;
+  if (before && !differs(before, after, Object.keys(after))) return before;
+
+  const version = (before?.version ?? 0) + 1;
+  const job = rows.put("jobs", {
+    ...after,
+    version,
+    updatedAt: now,
+    changedBy: sender.userId,
+    othersVersion: before ? lastVersionByOthers(before, sender.userId) : 0,
+    runVersion: before?.run === after.run ? before.runVersion : version,
+    scopeRev: differs(before, after, SCOPE_FIELDS) ? rows.rev : after.scopeRev,
+  });
+  if (differs(before, job, ["assigneeId", "siteId"])) {
+    const { id: jobId, assigneeId: userId, siteId } = job;
+    const id = derivedId("holder", jobId, userId, siteId);
+    rows.put("jobHolders", { id, jobId, userId, siteId });
+  }
+  if (differs(before, job, ROUTE_FIELDS)) {
+    push.rerouted.add(job.assigneeId);
+    if (before) push.rerouted.add(before.assigneeId);
+  }
+  return job;
+}
+
+async function saveOfficeChange(push, before, after) {
+  const job = saveJob(push, before, after);
+  if (before) await followOfficeChange(push, before, job);
+  return job;
+}
+
+async function applyOfficeFields(push, stored, { entityId, payload }) {
+  if (!stored) parseOrReject(jobSchema, payload);
+  const fields = await checkedOfficeFields(push, stored, payload);
+  const job = stored ?? { id: entityId, ...UNWORKED, routeOrder: 0, run: 1 };
+  const reopens = payload.status === "scheduled" && isFinished(job);
+  const change = reopens
+    ? { ...fields, status: "scheduled", run: runOf(job, payload) }
+    : fields;
+  return saveOfficeChange(push, stored, applyJobChange(job, change));
+}
+
+async function applyTransition(push, job, payload) {
+  const { now } = push;
+  const { status, visit: seen, basis, skipReason } = payload;
+  const run = runOf(job, payload);
+  const change = {
+    ...pickFields(payload, POSITION_FIELDS),
+    status: status === "scheduled" ? undefined : status,
+    startedAt: payload.startedAt ?? (status === "started" ? now : null),
+    completedAt: payload.completedAt ?? now,
+    skippedAt: payload.skippedAt ?? now,
+    skipReason,
+    basis,
+    run,
+  };
+  const visit = await visitFor(push, job, { run, seen });
+  const conflict = await recordTransition(push, job, visit, change);
+  if (!push.sender.removed) {
+    const current = await push.rows.find("jobs", job.id);
+    saveJob(push, current, applyJobChange(current, change));
+  }
+  return conflict;
+}
+
+export async function applyJob(push, item) {
+  const { rows, sender, now } = push;
+  const { entityId, op, payload } = item;
+  const stored = await rows.find("jobs", entityId);
+  if (op === "delete") {
+    if (stored && !stored.deletedAt) {
+      await saveOfficeChange(push, stored, { ...stored, deletedAt: now });
+    }
+    return;
+  }
+  if (!sender.office && !isTransition(payload)) {
+    throw new Rejected(
+      "forbidden",
+      "Only the office can schedule, move or reopen a job.",
+    );
+  }
+  if (!stored && !(sender.office && payload.siteId))
+    throw new Waiting("entityId");
+
+  // A worker's copy of the office's fields is passed over: the office's win.
+  const job = sender.office
+    ? await applyOfficeFields(push, stored, item)
+    : stored;
+  const conflict = isTransition(payload)
+    ? await applyTransition(push, job, payload)
+    : null;
+  const stale =
+    stored && payload.version < lastVersionByOthers(stored, sender.userId);
+  return conflict ?? (stale ? MERGED : null);
+}

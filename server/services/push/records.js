@@ -1,0 +1,81 @@
+// Customers, sites and a site's parts: the last change to each field wins.
+import {
+  customerSchema,
+  LIMITS,
+  sitePartSchema,
+  siteSchema,
+} from "../../../rules/index.js";
+import { hasHeldSite } from "../../queries/holders.js";
+import { invalid, parseOrReject, Rejected } from "./verdicts.js";
+
+/** The stored row with the changed fields, or a new row if the item has them all. */
+async function mergedRow(rows, table, schema, { entityId, payload }) {
+  const stored = await rows.find(table, entityId);
+  if (stored) return { ...stored, ...payload };
+  return { id: entityId, ...parseOrReject(schema, payload) };
+}
+
+async function softDelete({ rows, now }, table, id) {
+  const row = await rows.find(table, id);
+  if (row && !row.deletedAt) {
+    rows.put(table, { ...row, deletedAt: now, updatedAt: now });
+  }
+}
+
+export async function applyCustomer(push, item) {
+  const { rows, now } = push;
+  if (item.op === "delete") {
+    await softDelete(push, "customers", item.entityId);
+    for (const site of await rows.children("sites", item.entityId)) {
+      await softDelete(push, "sites", site.id);
+    }
+    return;
+  }
+  const customer = await mergedRow(rows, "customers", customerSchema, item);
+  rows.put("customers", { ...customer, updatedAt: now });
+}
+
+export async function applySite(push, item) {
+  const { rows, now } = push;
+  if (item.op === "delete") return softDelete(push, "sites", item.entityId);
+
+  const site = await mergedRow(rows, "sites", siteSchema, item);
+  if ((site.lat == null) !== (site.lng == null)) {
+    throw invalid("lat, lng: a pin needs both.");
+  }
+  const customer = await rows.require(
+    "customers",
+    site.customerId,
+    "customerId",
+  );
+  const stored = await rows.find("sites", site.id);
+  rows.put("sites", { ...site, updatedAt: now });
+  // Workers with a job at the site have not been sent its new customer.
+  if (stored && stored.customerId !== customer.id) {
+    rows.resend("customers", customer);
+  }
+}
+
+export async function applySitePart({ rows, sender }, item) {
+  const stored = await rows.find("siteParts", item.entityId);
+  const part = await mergedRow(rows, "siteParts", sitePartSchema, item);
+  if (stored && (stored.siteId !== part.siteId || stored.kind !== part.kind)) {
+    throw invalid("siteId, kind: these never change for a part.");
+  }
+  await rows.require("sites", part.siteId, "siteId");
+  if (
+    !sender.office &&
+    !(await hasHeldSite(rows.trx, sender.userId, part.siteId))
+  ) {
+    throw new Rejected("forbidden", "You have had no job at this site.");
+  }
+  // A removed member's visit names its own parts; the site's list is not theirs.
+  if (sender.removed) return;
+
+  const siblings = await rows.children("siteParts", part.siteId);
+  const live = siblings.filter(({ retiredAt }) => !retiredAt);
+  if (!stored && live.length >= LIMITS.partsPerSite) {
+    throw invalid(`A site can have at most ${LIMITS.partsPerSite} parts.`);
+  }
+  rows.put("siteParts", { order: siblings.length, ...part });
+}

@@ -1,0 +1,58 @@
+import {
+  derivedId,
+  templateContentSchema,
+  templateProblems,
+} from "../../../rules/index.js";
+import { invalid, parseOrReject } from "./verdicts.js";
+
+export async function newestVersion(rows, templateId) {
+  const versions = await rows.children("templateVersions", templateId);
+  return versions.sort((a, b) => b.version - a.version)[0];
+}
+
+export function checkedContent(draft) {
+  const content = parseOrReject(templateContentSchema, draft);
+  const [problem] = templateProblems(content);
+  if (problem) throw invalid(problem.message);
+  return content;
+}
+
+export async function addVersion({ rows, now }, { id, versionId, content }) {
+  const newest = await newestVersion(rows, id);
+  return rows.put("templateVersions", {
+    id: versionId,
+    templateId: id,
+    version: (newest?.version ?? 0) + 1,
+    content,
+    archived: newest?.archived ?? false,
+    createdAt: now,
+  });
+}
+
+export async function applyTemplate(push, { id, entityId, op, payload }) {
+  const { rows } = push;
+  const {
+    versionId = derivedId("templateVersion", id),
+    archived = op === "delete" ? true : undefined,
+    ...draft
+  } = payload;
+
+  const isEdit = archived === undefined || "steps" in draft || "name" in draft;
+  if (isEdit) {
+    const newest = await newestVersion(rows, entityId);
+    // A change of the name alone keeps the steps.
+    const kept =
+      "steps" in draft ? { name: newest?.content.name } : newest?.content;
+    const content = checkedContent({ ...kept, ...draft });
+    const taken = await rows.find("templateVersions", versionId);
+    if (taken && taken.templateId !== entityId) {
+      throw invalid("versionId: this names another checklist's version.");
+    }
+    if (!taken) await addVersion(push, { id: entityId, versionId, content });
+  }
+
+  const current = await newestVersion(rows, entityId);
+  if (current && archived !== undefined) {
+    rows.put("templateVersions", { ...current, archived });
+  }
+}

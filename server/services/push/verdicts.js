@@ -1,0 +1,33 @@
+// A handler throws one of these before it changes anything, which leaves the
+// other items of the push free to go on.
+import { describeIssues } from "../../../rules/index.js";
+
+export class Rejected extends Error {
+  status = "rejected";
+
+  constructor(code, message) {
+    super(message);
+    this.code = code;
+  }
+}
+
+export class Waiting extends Error {
+  status = "retry";
+  code = "waiting";
+
+  constructor(field) {
+    super(
+      field
+        ? `${field}: the server does not have this yet.`
+        : "An earlier change to the same job or record is waiting.",
+    );
+  }
+}
+
+export const invalid = (message) => new Rejected("invalid", message);
+
+export function parseOrReject(schema, value) {
+  const parsed = schema.safeParse(value);
+  if (!parsed.success) throw invalid(describeIssues(parsed.error.issues));
+  return parsed.data;
+}
