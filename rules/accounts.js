@@ -2,10 +2,14 @@
 import { z } from "zod";
 import { instant, requiredText, uuid } from "./fields.js";
 import { LIMITS } from "./limits.js";
+import { TRADES } from "./starters/index.js";
 
 export const PROVIDERS = ["apple", "google"];
 
 export const APP_SCHEME = "fieldservice";
+
+/** Where sign-in returns to, under the app's scheme or the browser app's origin. */
+export const SIGNED_IN_PATH = "signed-in";
 
 /**
  * Long enough for a removed member's unsent work to arrive, and short enough
@@ -22,9 +26,7 @@ export const profileSchema = z.object({
 export const workspaceSchema = z.object({
   id: uuid.optional(),
   name: requiredText(LIMITS.nameLength),
-  trades: z
-    .array(z.enum(["pool", "landscaping", "pest", "hvac", "cleaning", "snow"]))
-    .default([]),
+  trades: z.array(z.enum(TRADES)).default([]),
 });
 
 export const inviteSchema = z.object({

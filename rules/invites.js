@@ -2,7 +2,7 @@ export const INVITE_ALPHABET = "ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789";
 export const INVITE_CODE_LENGTH = 6;
 export const INVITE_DAYS = 7;
 
-const IN_A_LINK = /(?:\/join\/|[?&]code=)([a-z0-9]{6})(?![a-z0-9])/i;
+const IN_A_LINK = /\/join\/([a-z0-9]{6})(?![a-z0-9])/i;
 const AFTER_THE_WORD_CODE =
   /\b[Cc][Oo][Dd][Ee](?: is)?[:\s]+([A-Za-z0-9]{6}|[A-Z0-9]{3}[ -][A-Z0-9]{3})(?![A-Za-z0-9])/g;
 const STANDING_ALONE = /\b[A-Z0-9]{6}\b/;

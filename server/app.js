@@ -7,11 +7,14 @@ import { loggerOptions, requestLog } from "./plugins/logging.js";
 import { rateLimits } from "./plugins/rateLimits.js";
 import { refusals, sendRefusal } from "./plugins/refusals.js";
 import { authRoutes } from "./routes/auth.js";
+import { deletionPages } from "./routes/deletionPages.js";
 import { healthRoutes } from "./routes/health.js";
 import { meRoutes } from "./routes/me.js";
 import { memberRoutes } from "./routes/members.js";
 import { photoRoutes } from "./routes/photos.js";
 import { syncRoutes } from "./routes/sync.js";
+import { publicPages } from "./routes/publicPages.js";
+import { signInRoad } from "./routes/signInRoad.js";
 import { workspaceRoutes } from "./routes/workspaces.js";
 
 const PLUMBING = [refusals, requestLog, bodies, authentication, rateLimits];
@@ -22,6 +25,9 @@ const ROUTES = [
   meRoutes,
   workspaceRoutes,
   memberRoutes,
+  signInRoad,
+  deletionPages,
+  publicPages,
   syncRoutes,
   photoRoutes,
 ];

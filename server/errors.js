@@ -8,6 +8,7 @@ const CATALOGUE = {
   unsupported_type: [415, "The request's type or encoding is not supported."],
   too_many_requests: [429, "Too many requests. Wait a minute and try again."],
   server_error: [500, "Something went wrong on the server."],
+  host_refused: [403, "The demo answers only on localhost."],
 
   session_expired: [401, "The session has expired."],
   refresh_refused: [401, "Sign in again."],
@@ -40,3 +41,6 @@ export class Refusal extends Error {
 }
 
 export const refusal = (code, message) => new Refusal(code, message);
+
+/** Something that the operator must put right. It is printed without a trace. */
+export class StartupError extends Error {}

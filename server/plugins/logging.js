@@ -10,7 +10,7 @@ const describeError = (error) => ({
   frames: error.stack?.match(/^ {4}at .*:\d+:\d+\)?$/gm)?.map((f) => f.trim()),
 });
 
-export const loggerOptions = ({ logLevel = "silent", logStream }) => ({
+export const loggerOptions = ({ logLevel, logStream }) => ({
   level: logLevel,
   stream: logStream,
   serializers: {

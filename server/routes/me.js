@@ -1,4 +1,5 @@
-import { profileSchema } from "../../rules/accounts.js";
+import { deletionSchema, profileSchema } from "../../rules/accounts.js";
+import { requestDeletion } from "../services/deletion.js";
 import { describeAccount, rename } from "../services/profile.js";
 
 export async function meRoutes(app) {
@@ -8,5 +9,11 @@ export async function meRoutes(app) {
 
   app.patch("/me", { schema: { body: profileSchema } }, ({ caller, body }) =>
     rename(context, caller, body),
+  );
+
+  app.post(
+    "/me/delete-request",
+    { schema: { body: deletionSchema } },
+    ({ caller, body }) => requestDeletion(context, caller, body),
   );
 }

@@ -16,7 +16,7 @@ import { hashOf } from "./secrets.js";
 import { startSession } from "./sessions.js";
 
 export function providerNamed({ providers }, name) {
-  if (!providers[name]) throw refusal("provider_unknown");
+  if (!Object.hasOwn(providers, name)) throw refusal("provider_unknown");
   return providers[name];
 }
 

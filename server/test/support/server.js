@@ -1,8 +1,10 @@
 import fastifyPlugin from "fastify-plugin";
 import { buildApp } from "../../app.js";
+import { browserApp } from "../../demo/browserApp.js";
 import { createLocalProvider } from "../../demo/localProvider.js";
 import { localProviderRoutes } from "../../demo/localProviderRoutes.js";
 import { Refusal } from "../../errors.js";
+import { readDemoSettings } from "../../settings.js";
 import { send, verbs } from "./client.js";
 import { createClock } from "./clock.js";
 import { openTestDatabase } from "./database.js";
@@ -21,7 +23,11 @@ const printCrashes = fastifyPlugin(async (app) => {
   });
 });
 
-/** The real server, on an empty database and a spare loopback port. */
+/**
+ * The real server, on an empty database and a spare loopback port. With `app`
+ * it serves the built browser app too, and `people` are those whom the
+ * stand-in provider's page lists.
+ */
 export async function startTestServer(options = {}) {
   const database = await openTestDatabase();
   const clock = createClock();
@@ -30,12 +36,20 @@ export async function startTestServer(options = {}) {
 
   const app = await buildApp({
     db: database.db,
-    settings: { requestsPerMinute: 1_000_000, ...options.settings },
+    settings: {
+      ...readDemoSettings({ LOG_LEVEL: "silent" }),
+      hasBrowserApp: Boolean(options.app),
+      ...options.settings,
+    },
     providers: options.providers ?? localProvider.providers,
     now: clock.now,
     guards: [faults.plugin, printCrashes, ...(options.guards ?? [])],
   });
-  await app.register(localProviderRoutes, { localProvider });
+  await app.register(localProviderRoutes, {
+    localProvider,
+    people: options.people,
+  });
+  if (options.app) await app.register(browserApp);
   const url = await app.listen({ host: "127.0.0.1", port: options.port ?? 0 });
 
   return {

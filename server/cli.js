@@ -1,0 +1,58 @@
+#!/usr/bin/env node
+import { readFileSync } from "node:fs";
+import { program } from "commander";
+import { StartupError } from "./errors.js";
+
+const { version, description } = JSON.parse(
+  readFileSync(new URL("../package.json", import.meta.url)),
+);
+
+// Loaded on demand, so that the demo's code is never in a real server.
+const run =
+  (name) =>
+  async (...input) =>
+    (await import(`./commands/${name}.js`))[name](...input);
+
+program
+  .name("field-service")
+  .description(description)
+  .version(version)
+  .showHelpAfterError();
+
+program
+  .command("demo")
+  .description("try the app in a browser, with a sample company")
+  .addHelpText(
+    "after",
+    `
+Settings, from the environment:
+  PORT      3000 by default. The demo listens on 127.0.0.1 only
+  DATA_DIR  data/demo by default`,
+  )
+  .action(run("demo"));
+
+program
+  .command("serve")
+  .description("run the server for real use")
+  .addHelpText(
+    "after",
+    `
+Settings, from the environment (docs/server.md has them all):
+  HOST, PORT    127.0.0.1 and 3000 by default
+  DATA_DIR      the SQLite database's folder, data/server by default
+  DATABASE_URL  a PostgreSQL database to use instead
+  PUBLIC_URL    the https address that phones use
+  TLS_CERT_FILE and TLS_KEY_FILE, or TLS_PROXY
+                needed to listen beyond loopback
+  GOOGLE_CLIENT_ID, GOOGLE_CLIENT_SECRET
+  APPLE_CLIENT_ID, APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_KEY_FILE`,
+  )
+  .action(run("serve"));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof StartupError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}
