@@ -14,6 +14,7 @@ import {
 } from "../queries/workspaces.js";
 import { changeWorkspace } from "./access.js";
 import { describePlace } from "./profile.js";
+import { installStarters } from "./templates.js";
 
 /** Starting work again withdraws a request to be deleted. */
 export async function admit(trx, { now, ...membership }) {
@@ -28,7 +29,7 @@ export async function admit(trx, { now, ...membership }) {
 export const createWorkspace = (
   { db, now },
   { userId },
-  { id: workspaceId = randomUUID(), name },
+  { id: workspaceId = randomUUID(), name, trades },
 ) =>
   db.transaction().execute(async (trx) => {
     await lockUser(trx, userId);
@@ -47,6 +48,7 @@ export const createWorkspace = (
     if (!created) throw refusal("workspace_id_taken");
     const rev = await nextRevision(trx, workspaceId);
     await admit(trx, { workspaceId, userId, role: "owner", rev, now: now() });
+    await installStarters(trx, { workspaceId, rev, trades, now: now() });
     return describePlace(trx, userId);
   });
 
