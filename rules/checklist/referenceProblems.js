@@ -120,6 +120,9 @@ export function* doseProblems(dose, step, place) {
     const end = chemical.isAcid ? "maximum" : "minimum";
     yield `${what} needs "${reading.label}" to have a ${end}, and a range that holds the target`;
   }
+  if (reading?.calculation) {
+    yield `${what} needs a measured reading, and "${reading.label}" is calculated`;
+  }
   if (chemical.isChlorine && dose.target > HIGHEST_CHLORINE_TARGET) {
     yield `${what} can't aim above ${HIGHEST_CHLORINE_TARGET} ppm`;
   }
