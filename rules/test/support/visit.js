@@ -32,7 +32,7 @@ const NORMAL_ANSWER = {
   signature: () => ({ signerName: "Sam Reed", photoCount: 1 }),
 };
 
-/** A whole answer that raises no flag, if the step has one. */
+/** A whole answer that raises no flag on its own step. A calculation from it still may. */
 export const normalAnswer = (item) => NORMAL_ANSWER[item.step.type](item);
 
 function asAnswer({ step }, given) {
