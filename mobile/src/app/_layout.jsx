@@ -3,7 +3,9 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
 import AppFrame from "@/components/AppFrame";
+import { startApp } from "@/stores/startup";
 import { fontFiles } from "@/styles/fonts";
 import authScreens from "./(auth)/_layout";
 import Tabs from "./(tabs)/_layout";
@@ -22,6 +24,7 @@ const group = (screens) =>
 
 export default function RootLayout() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
+  useEffect(() => startApp(), []);
   if (!fontsLoaded && !fontError) return null;
   return (
     <AppFrame sunMode>

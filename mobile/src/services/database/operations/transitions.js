@@ -1,0 +1,131 @@
+// Start, skip and complete. Each answers the visit, and is safe to repeat.
+import {
+  isFinished,
+  newVisit,
+  pickFields,
+  reliedBasis,
+  skipReasonSchema,
+  visitId as visitIdOf,
+} from "../../../../../rules/index.js";
+import { record } from "../outbox.js";
+import { siteBasis, visitRecord } from "../queries/visits.js";
+import { getOrRefuse, parseOrRefuse, Refusal } from "../refusal.js";
+import { removeResults } from "./answers.js";
+import {
+  alreadyFinished,
+  nextInstant,
+  openVisit,
+  ownVisit,
+} from "./openVisit.js";
+import { removePhotos } from "./photos.js";
+
+const seenBy = (visit) =>
+  pickFields(visit, ["siteId", "templateVersionId", "date"]);
+
+async function recordChange(tx, visit, change) {
+  const { version } = await getOrRefuse(tx, "jobs", visit.jobId);
+  await record(tx, {
+    entity: "job",
+    entityId: visit.jobId,
+    payload: { ...change, run: visit.run, version },
+  });
+  return tx.get("visits", visit.id);
+}
+
+async function currentVisit(tx, job) {
+  const { userId } = tx;
+  return tx.get("visits", visitIdOf({ jobId: job.id, run: job.run, userId }));
+}
+
+async function beginVisit(tx, job) {
+  if (isFinished(job)) throw alreadyFinished();
+  if (job.withdrawn || job.deletedAt) {
+    throw new Refusal("withdrawn", "This job is no longer on your route.");
+  }
+  const seen = { ...job, date: tx.today() };
+  const visit = newVisit({ job, run: job.run, userId: tx.userId, seen });
+  await tx.put("visits", visit);
+  return visit;
+}
+
+export async function startJob(tx, { jobId, position }) {
+  const job = await getOrRefuse(tx, "jobs", jobId);
+  const begun = await currentVisit(tx, job);
+  if (begun && isFinished(begun)) throw alreadyFinished();
+  const visit = begun ?? (await beginVisit(tx, job));
+  const basis = visit.basis ?? (await siteBasis(tx, visit));
+  await tx.put("visits", { ...visit, basis });
+  if (begun) return { ...visit, basis };
+  return recordChange(tx, visit, {
+    status: "started",
+    startedAt: tx.now(),
+    startedPosition: position ?? undefined,
+    visit: seenBy(visit),
+  });
+}
+
+async function finish(tx, visit, change) {
+  await tx.remove("drafts", "WHERE visitId = ?", [visit.id]);
+  return recordChange(tx, visit, change);
+}
+
+async function visitToSkip(tx, { jobId, visitId }) {
+  if (visitId) return ownVisit(tx, visitId);
+  const job = await getOrRefuse(tx, "jobs", jobId);
+  return (await currentVisit(tx, job)) ?? beginVisit(tx, job);
+}
+
+/** Takes the job, or a visit that the job has since moved on from. */
+export async function skipJob(tx, { reason, position, ...target }) {
+  const skipReason = parseOrRefuse(skipReasonSchema, reason ?? "");
+  const visit = await visitToSkip(tx, target);
+  if (visit.status === "skipped") return visit;
+  if (isFinished(visit)) throw alreadyFinished();
+  await tx.put("visits", { ...visit, basis: null });
+  return finish(tx, visit, {
+    status: "skipped",
+    skippedAt: await nextInstant(tx, visit),
+    skipReason,
+    skippedPosition: position ?? undefined,
+    visit: visit.startedAt ? undefined : seenBy(visit),
+  });
+}
+
+const keepLastAnswers = (tx, { asked }) =>
+  tx.put(
+    "lastAnswers",
+    asked
+      .filter(({ step, value }) => step.type === "note" && value !== null)
+      .map(({ step, value }) => ({ id: step.key, value })),
+  );
+
+export async function completeJob(tx, { visitId, position }) {
+  const known = await ownVisit(tx, visitId);
+  if (known.status === "completed") return known;
+  const visit = await openVisit(tx, visitId);
+  const { evaluation, results, photos } = await visitRecord(tx, visit);
+  if (!evaluation.complete) {
+    const titles = evaluation.missing.map(({ title }) => title);
+    throw new Refusal("incomplete", `Still to do: ${titles.join(", ")}.`);
+  }
+  const { resultIds, photoIds } = evaluation.outsideRecord;
+  const among = (ids) => (row) => ids.includes(row.id);
+  await removeResults(tx, visit, results.filter(among(resultIds)));
+  await removePhotos(tx, visit, photos.filter(among(photoIds)));
+  await keepLastAnswers(tx, evaluation);
+  await tx.put("visits", { ...visit, flags: evaluation.flags });
+  return finish(tx, visit, {
+    status: "completed",
+    completedAt: await nextInstant(tx, visit),
+    completedPosition: position ?? undefined,
+    basis: reliedBasis(evaluation),
+  });
+}
+
+/** For a fix that came just after the transition named by `status` was saved. */
+export async function attachPosition(tx, { visitId, status, position }) {
+  const visit = await ownVisit(tx, visitId);
+  const field = `${status}Position`;
+  if (visit[field] || !position) return visit;
+  return recordChange(tx, visit, { [field]: position });
+}

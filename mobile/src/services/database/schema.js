@@ -1,0 +1,132 @@
+// Every table keeps whole rows as JSON, beside the few columns that queries
+// filter or sort by.
+import { needsAttention } from "../../../../rules/index.js";
+
+/** Lower case, with no accents or punctuation: what search compares. */
+export const searchable = (text) =>
+  text
+    .normalize("NFD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’().,+#%_\\-]/g, "");
+
+const fields = (...names) =>
+  Object.fromEntries(names.map((name) => [name, (row) => row[name]]));
+
+const hidden = (row) => Boolean(row.withdrawn || row.deletedAt);
+
+export const TABLES = {
+  customers: {
+    hidden,
+    search: ({ name, phone }) =>
+      searchable(`${name} ${phone?.replace(/\s/g, "") ?? ""}`),
+  },
+  sites: {
+    ...fields("customerId"),
+    hidden,
+    search: ({ address }) => searchable(address),
+  },
+  siteParts: fields("siteId"),
+  siteMemories: {},
+  templates: { ...fields("version"), templateId: (row) => row.id },
+  jobs: {
+    ...fields("assigneeId", "date", "routeOrder", "status", "run", "siteId"),
+    ...fields("templateVersionId", "withdrawn"),
+    hidden,
+  },
+  visits: {
+    ...fields("jobId", "run", "userId", "siteId", "templateVersionId"),
+    ...fields("status"),
+    finishedAt: (row) => row.completedAt ?? row.skippedAt,
+    attention: (row) => Boolean(needsAttention(row)),
+  },
+  results: fields("visitId", "jobId", "recordedAt"),
+  photos: fields("visitId", "jobId"),
+  memberships: fields("userId"),
+  outbox: {
+    ...fields("lane", "entityId", "state", "attempts", "acknowledgedAt"),
+    recordedAt: (item) => item.payload.recordedAt,
+  },
+  uploads: fields("jobId", "state", "attempts", "acknowledgedAt"),
+  drafts: fields("visitId"),
+  lastAnswers: {},
+  notices: {},
+  milestones: {},
+  syncState: {},
+};
+
+/** Tables with plain columns and no JSON. */
+export const PLAIN_TABLES = ["photoBytes", "unconfirmed"];
+
+/** A template's versions share its id, so they are stored by their own. */
+export const keyOf = (table, row) =>
+  table === "templates" ? row.versionId : row.id;
+
+const jsonTable = (name, columns = [], indexes = []) => [
+  `CREATE TABLE ${name} (${[
+    "seq INTEGER PRIMARY KEY",
+    "id TEXT NOT NULL UNIQUE",
+    ...columns,
+    "data TEXT NOT NULL",
+  ].join(", ")})`,
+  ...indexes.map((on, n) => `CREATE INDEX ${name}_${n} ON ${name} (${on})`),
+];
+
+const words = (text) => text.split(" ");
+
+/** Append only: a database's user_version counts the migrations it has had. */
+export const MIGRATIONS = [
+  [
+    ...jsonTable("customers", words("hidden search"), ["hidden, search"]),
+    ...jsonTable("sites", words("customerId hidden search"), [
+      "customerId",
+      "hidden, search, customerId",
+    ]),
+    ...jsonTable("siteParts", ["siteId"], ["siteId"]),
+    ...jsonTable("siteMemories"),
+    ...jsonTable("templates", words("templateId version"), [
+      "templateId, version",
+    ]),
+    ...jsonTable(
+      "jobs",
+      words(
+        "assigneeId date routeOrder status run siteId templateVersionId withdrawn hidden",
+      ),
+      ["assigneeId, date", "assigneeId, status", "date", "siteId", "withdrawn"],
+    ),
+    ...jsonTable(
+      "visits",
+      words(
+        "jobId run userId siteId templateVersionId status finishedAt attention",
+      ),
+      [
+        "jobId",
+        "userId, status",
+        "siteId",
+        "finishedAt",
+        "attention, finishedAt",
+      ],
+    ),
+    ...jsonTable("results", words("visitId jobId recordedAt"), [
+      "visitId, recordedAt",
+      "jobId",
+    ]),
+    ...jsonTable("photos", words("visitId jobId"), ["visitId", "jobId"]),
+    ...jsonTable("memberships", ["userId"], ["userId"]),
+    ...jsonTable(
+      "outbox",
+      words("lane entityId state attempts acknowledgedAt recordedAt"),
+      ["lane, recordedAt", "entityId", "state, acknowledgedAt"],
+    ),
+    ...jsonTable("uploads", words("jobId state attempts acknowledgedAt"), [
+      "state, acknowledgedAt",
+    ]),
+    ...jsonTable("drafts", ["visitId"], ["visitId"]),
+    ...jsonTable("lastAnswers"),
+    ...jsonTable("notices"),
+    ...jsonTable("milestones"),
+    ...jsonTable("syncState"),
+    "CREATE TABLE photoBytes (id TEXT PRIMARY KEY, bytes BLOB NOT NULL)",
+    `CREATE TABLE unconfirmed (source TEXT, id TEXT, PRIMARY KEY (source, id))
+       WITHOUT ROWID`,
+  ],
+];

@@ -1,0 +1,2 @@
+/** React Native itself compresses a string body sent with `Content-Encoding: gzip`. */
+export const gzip = (text) => text;

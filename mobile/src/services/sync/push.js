@@ -1,0 +1,102 @@
+import { LIMITS, pickFields } from "../../../../rules/index.js";
+import {
+  noteFailure,
+  queuedItems,
+  settleItems,
+} from "../database/deliveries.js";
+import { unreachable } from "../http/errors.js";
+
+const TIMEOUT_MS = 30_000;
+const WIRE_FIELDS = ["id", "entity", "entityId", "op", "payload"];
+const VERDICTS = ["applied", "conflict", "rejected", "retry"];
+
+// A character takes up to three bytes, and the rest is room for the envelope.
+const MOST_CHARACTERS = LIMITS.requestBytes / 4;
+
+// Replies that one item can bring on the whole request.
+const ITEM_MAY_CAUSE = [400, 413, 500];
+const FAILURES_BEFORE_SPLITTING = 2;
+
+const onWire = (item) => pickFields(item, WIRE_FIELDS);
+
+function oneRequestOf(items) {
+  let size = 0;
+  const overflow = items.findIndex((item) => {
+    size += JSON.stringify(onWire(item)).length;
+    return size > MOST_CHARACTERS;
+  });
+  return overflow === -1 ? items : items.slice(0, Math.max(overflow, 1));
+}
+
+async function send({ db, client, workspaceId, signal }, items) {
+  const reply = await client.post(
+    "/sync/push",
+    { workspaceId, items: items.map(onWire) },
+    { compress: true, timeout: TIMEOUT_MS, signal },
+  );
+  const verdicts = items.map((_, at) => reply?.results?.[at]);
+  const namesItsItem = (verdict, at) =>
+    verdict?.id === items[at].id && VERDICTS.includes(verdict.status);
+  if (!verdicts.every(namesItsItem)) throw unreachable();
+  await db.write(settleItems, verdicts);
+  return verdicts.map(({ status }, at) => ({ ...items[at], status }));
+}
+
+async function countFailure({ db, countsAsAttempt }, items, error) {
+  if (!countsAsAttempt(error)) return;
+  const ids = items.map(({ id }) => id);
+  await db.write(noteFailure, { table: "outbox", ids, message: error.message });
+}
+
+// When a request keeps failing as a whole, this finds the job at fault and lets the others go.
+async function sendLaneByLane(link, items) {
+  const outcomes = [];
+  for (const lane of new Set(items.map((item) => item.lane))) {
+    const own = items.filter((item) => item.lane === lane);
+    try {
+      outcomes.push(...(await send(link, own)));
+    } catch (error) {
+      await countFailure(link, own, error);
+      if (!ITEM_MAY_CAUSE.includes(error.status)) throw error;
+      outcomes.push(...own.map((item) => ({ ...item, status: "retry" })));
+    }
+  }
+  return outcomes;
+}
+
+async function sendBatch(link, items) {
+  try {
+    return await send(link, items);
+  } catch (error) {
+    const [oldest] = items;
+    const isWorthSplitting =
+      ITEM_MAY_CAUSE.includes(error.status) &&
+      oldest.attempts >= FAILURES_BEFORE_SPLITTING &&
+      items.some(({ lane }) => lane !== oldest.lane);
+    if (isWorthSplitting) return sendLaneByLane(link, items);
+    await countFailure(link, items, error);
+    throw error;
+  }
+}
+
+// The server changes no other row for an answer or a photo that it simply took.
+const isRoutine = ({ entity, status }) =>
+  status === "applied" && (entity === "stepResult" || entity === "photo");
+
+/** Sends the outbox in order. Answers `{waiting, needsPull}`. */
+export async function pushOutbox(link) {
+  const waitingLanes = new Set();
+  let needsPull = false;
+  for (;;) {
+    const items = await link.db.read(queuedItems, {
+      exceptLanes: [...waitingLanes],
+      limit: LIMITS.itemsPerPush,
+    });
+    if (items.length === 0) break;
+    for (const outcome of await sendBatch(link, oneRequestOf(items))) {
+      if (outcome.status === "retry") waitingLanes.add(outcome.lane);
+      else needsPull ||= !isRoutine(outcome);
+    }
+  }
+  return { waiting: waitingLanes.size > 0, needsPull };
+}
