@@ -68,6 +68,7 @@ const position = z.object({
 const jobChange = jobSchema
   .partial()
   .extend({
+    insertOnly: z.boolean().optional(),
     version: count.optional(),
     run: count.min(1).optional(),
     status: z.enum(JOB_STATUSES).optional(),

@@ -1,4 +1,4 @@
-import { isOffice } from "../../../rules/index.js";
+import { dayAfter, isOffice, windowAround } from "../../../rules/index.js";
 import { refusal } from "../../errors.js";
 import { currentRevision } from "../../queries/revisions.js";
 import { findWorkspace } from "../../queries/workspaces.js";
@@ -7,7 +7,7 @@ import { presentOrLastMembership } from "../sender.js";
 import { memberView } from "../views.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";
 import { addJobNeeds } from "./jobNeeds.js";
-import { dayAfter, listsToRead, windowAround } from "./lists.js";
+import { listsToRead } from "./lists.js";
 import { Page } from "./page.js";
 
 // The first page is small, so that a new phone on a weak link can start work.

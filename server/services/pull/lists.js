@@ -1,5 +1,5 @@
 // The lists that one download reads, in order. Each is {read, take, addTo}.
-import { addDays, format, parseISO } from "date-fns";
+import { windowAround } from "../../../rules/index.js";
 import {
   allChanges,
   changedJobs,
@@ -11,25 +11,12 @@ import {
 } from "../../queries/changes.js";
 import { addJobNeeds } from "./jobNeeds.js";
 
-const DAYS_IN_VIEW = {
-  worker: { back: 7, ahead: 14 },
-  office: { back: 30, ahead: 60 },
-};
-
 const SITE_TABLES = ["customers", "sites", "siteParts", "siteMemories"];
 const VISIT_TABLES = ["visits", "results", "photos"];
 
 // A job that enters the view brings about this many rows with it.
 const ROWS_PER_JOB = 20;
 const LONGEST_ROUTE = 200;
-
-export const dayAfter = (day, days) =>
-  format(addDays(parseISO(day), days), "yyyy-MM-dd");
-
-export function windowAround(day, office) {
-  const { back, ahead } = DAYS_IN_VIEW[office ? "office" : "worker"];
-  return { from: dayAfter(day, -back), to: dayAfter(day, ahead) };
-}
 
 /** `held` is the {rev, day} that the phone has, if any; `goal` is what it will have. */
 export function listsToRead(db, viewer, { held, goal }) {

@@ -157,6 +157,11 @@ export async function applyJob(push, item) {
       "Only the office can schedule, move or reopen a job.",
     );
   }
+  if (stored && sender.office && payload.insertOnly) {
+    // The sender is showing its own copy, and needs the job as it now stands.
+    rows.resend("jobs", stored);
+    return;
+  }
   if (!stored && !(sender.office && payload.siteId))
     throw new Waiting("entityId");
 
