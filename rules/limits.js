@@ -24,6 +24,10 @@ export const LIMITS = {
   photosPerStep: 10,
   photoLongEdge: 1600,
   photoBytes: 5_000_000,
+  visitsPerLogPage: 50,
+  exportDays: 3660,
+  // The app holds the whole file in memory, while the server streams it.
+  exportDaysInApp: 366,
   usesPerInvite: 1000,
   itemsPerPush: 1000,
   requestBytes: 4_000_000,

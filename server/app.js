@@ -12,6 +12,7 @@ import { healthRoutes } from "./routes/health.js";
 import { meRoutes } from "./routes/me.js";
 import { memberRoutes } from "./routes/members.js";
 import { photoRoutes } from "./routes/photos.js";
+import { recordRoutes } from "./routes/records.js";
 import { syncRoutes } from "./routes/sync.js";
 import { publicPages } from "./routes/publicPages.js";
 import { signInRoad } from "./routes/signInRoad.js";
@@ -30,6 +31,7 @@ const ROUTES = [
   publicPages,
   syncRoutes,
   photoRoutes,
+  recordRoutes,
 ];
 
 /**

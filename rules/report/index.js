@@ -1,0 +1,4 @@
+export * from "./exportRows.js";
+export * from "./record.js";
+export * from "./report.js";
+export * from "./siteLog.js";

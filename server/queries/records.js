@@ -1,0 +1,54 @@
+// Record visits, a page at a time. A page starts after a given visit, so its
+// cost does not grow with the pages before it.
+import { decodeRows } from "./workRows.js";
+
+const finishedAt = (eb) => eb.fn.coalesce("completedAt", "skippedAt");
+
+async function pageOf(query, { beyond, direction, limit }) {
+  const isAscending = direction === "asc";
+  const rows = await query
+    .$if(Boolean(beyond), (narrowed) =>
+      narrowed
+        // The date alone is what the index can use.
+        .where("date", isAscending ? ">=" : "<=", beyond.date)
+        .where((eb) =>
+          eb(
+            eb.refTuple("date", finishedAt(eb), "id"),
+            isAscending ? ">" : "<",
+            eb.tuple(
+              beyond.date,
+              beyond.completedAt ?? beyond.skippedAt,
+              beyond.id,
+            ),
+          ),
+        ),
+    )
+    .orderBy("date", direction)
+    .orderBy(finishedAt, direction)
+    .orderBy("id", direction)
+    .limit(limit)
+    .execute();
+  return decodeRows("visits", rows);
+}
+
+const recordVisits = (db) =>
+  db.selectFrom("visits").selectAll().where("isRecord", "=", 1);
+
+/** Oldest first. */
+export const recordsOfDays = (db, { workspaceId, from, to, after, limit }) =>
+  pageOf(
+    recordVisits(db)
+      .where("workspaceId", "=", workspaceId)
+      .where("date", ">=", from)
+      .where("date", "<=", to),
+    { beyond: after, direction: "asc", limit },
+  );
+
+/** Newest first. */
+export const completedRecordsOfSite = (db, { siteId, before, limit }) =>
+  pageOf(
+    recordVisits(db)
+      .where("siteId", "=", siteId)
+      .where("status", "=", "completed"),
+    { beyond: before, direction: "desc", limit },
+  );
