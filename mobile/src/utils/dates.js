@@ -1,0 +1,26 @@
+// Days ("yyyy-MM-dd") and instants in words, in the phone's time zone.
+import { format, isThisYear, isToday, isTomorrow, isYesterday, parseISO } from "date-fns";
+
+function withYearIfOther(text, pattern) {
+  const date = parseISO(text);
+  return format(date, isThisYear(date) ? pattern : `${pattern}, yyyy`);
+}
+
+/** "Mar 10" */
+export const shortDay = (day) => withYearIfOther(day, "MMM d");
+
+/** "Wednesday, Mar 10" */
+export const longDay = (day) => withYearIfOther(day, "EEEE, MMM d");
+
+export function relativeDay(day) {
+  const date = parseISO(day);
+  if (isToday(date)) return "Today";
+  if (isYesterday(date)) return "Yesterday";
+  return isTomorrow(date) ? "Tomorrow" : longDay(day);
+}
+
+/** "5:30 PM" */
+export const timeOfDay = (instant) => format(parseISO(instant), "h:mm a");
+
+/** "Mar 10, 5:30 PM" */
+export const dayAndTime = (instant) => `${shortDay(instant)}, ${timeOfDay(instant)}`;
