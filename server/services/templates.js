@@ -8,13 +8,20 @@ import { Rejected } from "./push/verdicts.js";
 import { WorkingSet } from "./push/workingSet.js";
 import { templateView } from "./views.js";
 
+export const starterTemplateId = (workspaceId, starter) =>
+  derivedId(workspaceId, starter.id);
+
 export async function installStarters(trx, { workspaceId, rev, trades, now }) {
   const rows = new WorkingSet(trx, { workspaceId, rev });
-  for (const { id, trade, content } of starters) {
-    if (!trades?.includes(trade)) continue;
+  for (const starter of starters) {
+    if (!trades?.includes(starter.trade)) continue;
     await addVersion(
       { rows, now: now.toISOString() },
-      { id: derivedId(workspaceId, id), versionId: randomUUID(), content },
+      {
+        id: starterTemplateId(workspaceId, starter),
+        versionId: randomUUID(),
+        content: starter.content,
+      },
     );
   }
   await rows.save();
