@@ -5,40 +5,82 @@ import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import AppFrame from "@/components/AppFrame";
-import { startApp } from "@/stores/startup";
+import CannotOpen from "@/components/signIn/CannotOpen";
+import { signOutAndWipe } from "@/stores/account";
+import { useLaunch } from "@/stores/launch";
+import { usePreferences } from "@/stores/preferences";
+import { restoreSession, useIsOffice, useSession } from "@/stores/session";
+import { handBackSignIn } from "@/stores/signIn";
 import { fontFiles } from "@/styles/fonts";
-import authScreens from "./(auth)/_layout";
+import {
+  accountScreens,
+  signedOutScreens,
+  unjoinedScreens,
+} from "./(auth)/_layout";
 import Tabs from "./(tabs)/_layout";
 import jobScreens from "./job/_layout";
 import officeScreens from "./office/_layout";
 
 SplashScreen.preventAutoHideAsync();
+const isSignInPopup = handBackSignIn();
 
 // One stack holds every group, so any screen can navigate to any other by name.
 const Stack = createNativeStackNavigator();
 
-const group = (screens) =>
-  Object.entries(screens).map(([name, component]) => (
-    <Stack.Screen key={name} name={name} component={component} />
-  ));
+function screensFor(status, isOffice) {
+  if (status === "signedOut") return signedOutScreens;
+  return {
+    ...(status === "ready" ? { Tabs } : unjoinedScreens),
+    ...accountScreens,
+    ...jobScreens,
+    ...(isOffice && officeScreens),
+  };
+}
 
-export default function RootLayout() {
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
-  useEffect(() => startApp(), []);
-  if (!fontsLoaded && !fontError) return null;
+function Gate() {
+  const { status, failure, user, workspace } = useSession();
+  const isOffice = useIsOffice();
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+
+  if (status === "failed") {
+    return (
+      <CannotOpen
+        failure={failure}
+        onRetry={restoreSession}
+        onErase={signOutAndWipe}
+      />
+    );
+  }
   return (
-    <AppFrame sunMode>
-      <NavigationContainer
-        documentTitle={{ enabled: false }}
-        onReady={SplashScreen.hide}
-      >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {group({ Tabs })}
-          {group(jobScreens)}
-          {group(officeScreens)}
-          {group(authScreens)}
-        </Stack.Navigator>
-      </NavigationContainer>
+    // A new key drops every open screen, so nothing carries over to the next person or company.
+    <NavigationContainer
+      key={`${user?.id} ${workspace?.id}`}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(screensFor(status, isOffice)).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} component={screen} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function App() {
+  const launched = useLaunch();
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const restoring = useSession(({ status }) => status === "restoring");
+  const sunMode = usePreferences((state) => state.sunMode);
+  if (!launched || restoring || !(fontsLoaded || fontError)) return null;
+  return (
+    <AppFrame sunMode={sunMode}>
+      <Gate />
     </AppFrame>
   );
+}
+
+export default function RootLayout() {
+  return isSignInPopup ? null : <App />;
 }

@@ -1,6 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useEffect } from "react";
+import { isInviteCode } from "@rules";
 import { Building, ClipboardCheck, Route, Settings } from "@/components/icons";
+import LapsedBar from "@/components/signIn/LapsedBar";
 import TabBar from "@/components/TabBar";
+import { isJustFounded } from "@/stores/joining";
+import { setInviteCode, usePreferences } from "@/stores/preferences";
+import { useIsOffice, useSession } from "@/stores/session";
+import toast from "@/utils/toast";
 import NextJobScreen from "./nextJob";
 import OfficeScreen from "./office";
 import RouteScreen from "./route";
@@ -8,10 +15,39 @@ import SettingsScreen from "./settings";
 
 const Tab = createBottomTabNavigator();
 
-export default function Tabs() {
+/** A person is in one company at a time, so a member can't use an invite. */
+function useInviteRefusal({ name }) {
+  const code = usePreferences((state) => state.inviteCode);
+  useEffect(() => {
+    if (!code) return;
+    setInviteCode("");
+    if (isInviteCode(code)) {
+      toast(
+        `You are already in ${name}. To join another company, leave it in Settings.`,
+        "amber",
+      );
+    }
+  }, [code, name]);
+}
+
+export default function Tabs({ navigation }) {
+  const { workspace, lapsed } = useSession();
+  const isOffice = useIsOffice();
+  useInviteRefusal(workspace);
+  const tabBar = (props) => (
+    <>
+      {lapsed && (
+        <LapsedBar onPress={() => navigation.navigate("SignInAgain")} />
+      )}
+      <TabBar {...props} />
+    </>
+  );
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={tabBar}
+      initialRouteName={
+        isOffice && isJustFounded(workspace) ? "Office" : "NextJob"
+      }
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen
@@ -24,11 +60,13 @@ export default function Tabs() {
         component={RouteScreen}
         options={{ title: "Route", icon: Route }}
       />
-      <Tab.Screen
-        name="Office"
-        component={OfficeScreen}
-        options={{ title: "Office", icon: Building }}
-      />
+      {isOffice && (
+        <Tab.Screen
+          name="Office"
+          component={OfficeScreen}
+          options={{ title: "Office", icon: Building }}
+        />
+      )}
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

@@ -1,0 +1,32 @@
+import { openServerPage } from "@/services/device/webPage";
+import { api } from "./data";
+import { setInviteCode } from "./preferences";
+import { joined, leftWorkspace, signOut, useSession } from "./session";
+import { useSignIn } from "./signIn";
+import { sendEverything } from "./sync";
+
+export const openPrivacyPage = () => openServerPage("/privacy");
+
+export const rename = async (displayName) =>
+  joined(await api.patch("/me", { displayName }));
+
+export async function signOutAndWipe() {
+  await signOut();
+  setInviteCode("");
+}
+
+/** An owner leaves by closing the company. What could not be sent is kept. */
+export async function leaveCompany() {
+  const isOwner = useSession.getState().membership.role === "owner";
+  // Work that arrives from a former member counts only as evidence.
+  await sendEverything();
+  await api.post(isOwner ? "/workspaces/close" : "/workspaces/leave");
+  await leftWorkspace();
+}
+
+/** `choice` is an owner's: `{successorId}` or `{closeWorkspace: true}`. */
+export async function requestDeletion(choice) {
+  await api.post("/me/delete-request", choice);
+  useSignIn.setState({ outcome: { kind: "deletionRequested" } });
+  await signOutAndWipe();
+}

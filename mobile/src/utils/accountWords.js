@@ -1,0 +1,12 @@
+export const PROVIDER_NAMES = { apple: "Apple", google: "Google" };
+
+export const ROLE_NAMES = {
+  owner: "Owner",
+  dispatcher: "Dispatcher",
+  worker: "Worker",
+};
+
+export const unsentWords = (count) =>
+  count === 1
+    ? "1 item has not been sent"
+    : `${count} items have not been sent`;
