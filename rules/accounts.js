@@ -17,6 +17,8 @@ export const SIGNED_IN_PATH = "signed-in";
  */
 export const PURGE_AFTER_DAYS = 14;
 
+export const PURGED_NAME = "Former member";
+
 const assignableRole = z.enum(["worker", "dispatcher"]);
 
 export const profileSchema = z.object({

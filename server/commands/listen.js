@@ -1,4 +1,5 @@
 import { StartupError } from "../errors.js";
+import { scheduleHousekeeping } from "../tasks/housekeeping.js";
 
 const SHUTDOWN_GRACE_MS = 10_000;
 
@@ -14,12 +15,14 @@ export async function listenUntilStopped(app) {
     );
   });
 
+  const stopHousekeeping = scheduleHousekeeping(app.context);
+
   let stopping;
   async function stop() {
     // A phone on a weak link sends again whatever is cut off here.
     const cutOff = () => app.server.closeAllConnections();
     setTimeout(cutOff, SHUTDOWN_GRACE_MS).unref();
-    await app.close();
+    await Promise.all([app.close(), stopHousekeeping()]);
     await db.destroy();
   }
   for (const signal of ["SIGINT", "SIGTERM"]) {

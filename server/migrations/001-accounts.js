@@ -31,6 +31,13 @@ async function createPeople(db) {
     .addPrimaryKeyConstraint("identities_key", ["provider", "subject"])
     .execute();
   await index(db, "identities", "userId").execute();
+
+  // A deleted person's visits that are legal records, until their time is up.
+  await db.schema
+    .createTable("keptRecords")
+    .addColumn("visitId", "text", key)
+    .addColumn("keptThrough", "text", required)
+    .execute();
 }
 
 async function createSignIn(db) {

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import Mustache from "mustache";
-import { PURGE_AFTER_DAYS } from "../../rules/accounts.js";
+import { PURGE_AFTER_DAYS, PURGED_NAME } from "../../rules/accounts.js";
 
 const folder = new URL(".", import.meta.url);
 
@@ -17,6 +17,6 @@ const files = Object.fromEntries(
 export const renderPage = (name, view) =>
   Mustache.render(
     files.layout,
-    { purgeAfterDays: PURGE_AFTER_DAYS, ...view },
+    { purgeAfterDays: PURGE_AFTER_DAYS, purgedName: PURGED_NAME, ...view },
     { ...files, content: files[name] },
   );
