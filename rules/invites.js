@@ -18,10 +18,10 @@ function findInMessage(message) {
   const named = [...message.matchAll(AFTER_THE_WORD_CODE)].map(
     (match) => match[1],
   );
-  // Capitals come first, because "the code before Monday" names no code.
+  // A plain word comes last, because "the code before Monday" names no code.
   return (
     message.match(IN_A_LINK)?.[1] ??
-    named.find((code) => code === code.toUpperCase()) ??
+    named.find((code) => /\d|^[^a-z]+$/.test(code)) ??
     message.match(STANDING_ALONE)?.[0] ??
     named.at(-1)
   );

@@ -11,7 +11,11 @@ export const listUsersToPurge = (db, requestedBefore) =>
     .execute();
 
 export const listIdentities = (db, userId) =>
-  db.selectFrom("identities").selectAll().where("userId", "=", userId).execute();
+  db
+    .selectFrom("identities")
+    .selectAll()
+    .where("userId", "=", userId)
+    .execute();
 
 export const deleteIdentities = (db, userId) =>
   db.deleteFrom("identities").where("userId", "=", userId).execute();
@@ -39,7 +43,11 @@ export async function eraseAnswers(db, { visitIds, stepIds, rev, deletedAt }) {
       .execute();
     await db
       .deleteFrom("photoBytes")
-      .where("id", "in", db.selectFrom("photos").select("id").where(ofThoseSteps))
+      .where(
+        "id",
+        "in",
+        db.selectFrom("photos").select("id").where(ofThoseSteps),
+      )
       .execute();
     await db
       .updateTable("photos")

@@ -1,3 +1,4 @@
+import { refusal } from "../errors.js";
 import { findActiveMembership, listMembers } from "../queries/memberships.js";
 import { lockUser, updateUser } from "../queries/users.js";
 import { nextRevision } from "../queries/workspaces.js";
@@ -35,8 +36,9 @@ async function stepDown(trx, { userId, workspaceId, choice, now }) {
   const membership = await findActiveMembership(trx, userId);
   if (membership?.role === "owner") {
     const successorId = await chooseSuccessor(trx, workspaceId, choice);
-    if (!successorId || successorId === userId) {
-      return shutDown(trx, { workspaceId, rev, now });
+    if (!successorId) return shutDown(trx, { workspaceId, rev, now });
+    if (successorId === userId) {
+      throw refusal("member_unknown", "Name someone else to take over.");
     }
     await passOwnership(trx, { owner: membership, successorId, rev });
   }

@@ -26,7 +26,12 @@ async function eraseIdentifyingSteps(trx, visits, { rev, now }) {
   const today = deletedAt.slice(0, 10);
   const versionIds = visits.map((visit) => visit.templateVersionId);
 
-  for (const version of await rowsWhere(trx, "templateVersions", "id", versionIds)) {
+  for (const version of await rowsWhere(
+    trx,
+    "templateVersions",
+    "id",
+    versionIds,
+  )) {
     const stepIds = version.content.steps
       .filter((step) => step.identifiesWorker)
       .map((step) => step.id);
@@ -38,7 +43,8 @@ async function eraseIdentifyingSteps(trx, visits, { rev, now }) {
         visitId: visit.id,
         keptThrough: keptThrough(visit, version.content),
       }));
-    const isKept = (record) => record.keptThrough && record.keptThrough >= today;
+    const isKept = (record) =>
+      record.keptThrough && record.keptThrough >= today;
     const visitIds = records
       .filter((record) => !isKept(record))
       .map((record) => record.visitId);

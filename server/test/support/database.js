@@ -32,3 +32,15 @@ export async function openTestDatabase() {
     },
   };
 }
+
+/** Every value in every table as text, with bytes read as Latin-1. */
+export async function dumpDatabase(db) {
+  const values = [];
+  for (const { name } of await db.introspection.getTables()) {
+    const rows = await db.selectFrom(name).selectAll().execute();
+    values.push(...rows.flatMap(Object.values));
+  }
+  return values
+    .map((value) => (Buffer.isBuffer(value) ? value.toString("latin1") : value))
+    .join("\n");
+}
