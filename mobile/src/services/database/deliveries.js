@@ -1,6 +1,5 @@
 // What sync reads from the outbox and the uploads, and notes in them.
 import { MERGED } from "../../../../rules/index.js";
-import { storeRows } from "./downloads.js";
 import { addNotice } from "./notices.js";
 import { AWAITING_BYTES } from "./queries/syncStatus.js";
 import { LIST } from "./tables.js";
@@ -48,14 +47,6 @@ export async function settleItems(tx, verdicts) {
     if (code === MERGED) continue;
     await addNotice(tx, { jobId: items.get(id).lane, code, message });
   }
-  const jobs = conflicts.flatMap(({ job }) => job ?? []);
-  const held = await tx.byId(
-    "jobs",
-    jobs.map(({ id }) => id),
-  );
-  await storeRows(tx, {
-    jobs: jobs.filter(({ id }) => held.has(id) && !held.get(id).withdrawn),
-  });
 }
 
 /** `table` is "outbox" or "uploads". */

@@ -54,14 +54,16 @@ async function withLocalFields(tx, visits) {
   return visits.map((visit) => {
     const local = held.get(visit.id);
     if (!local) return visit;
-    if (visit.provisional) return { ...visit, flags: local.flags };
+    if (visit.provisional) {
+      return { ...visit, flags: local.flags, isRecord: local.isRecord };
+    }
     if (visit.status !== "started") return visit;
     return { ...visit, basis: local.basis ?? visit.basis };
   });
 }
 
 /** `lists` holds the server's rows by table. */
-export async function storeRows(tx, lists) {
+async function storeRows(tx, lists) {
   const tables = DOWNLOADED_TABLES.filter((table) => lists[table]?.length > 0);
   if (tables.length === 0) return;
   const overlay = await unsentOverlay(tx);

@@ -63,7 +63,8 @@ function workRow({ entityId, payload: { run, ...fields } }, { userId }) {
 function stepResult(item, member) {
   function apply(row) {
     if (row?.recordedAt >= item.payload.recordedAt) return row;
-    return item.op === "delete" ? null : workRow(item, member);
+    if (item.op === "delete") return null;
+    return { ...workRow(item, member), outOfRange: false, late: false };
   }
   return [{ table: "results", id: item.entityId, apply }];
 }

@@ -22,7 +22,7 @@ export function createEngine({ timers, isOnline, onActivity, log, ...rest }) {
 
   function countsAsAttempt(error) {
     if (stopping.signal.aborted || error.kind === "lapsed") return false;
-    return error.kind !== "unreachable" || isOnline();
+    return error.kind !== "unreachable" || error.status !== null || isOnline();
   }
 
   function outcomeOf(error) {
@@ -45,9 +45,9 @@ export function createEngine({ timers, isOnline, onActivity, log, ...rest }) {
   async function syncRecords({ full }) {
     onActivity({ syncing: true });
     try {
-      const { waiting, needsPull } = await push();
+      const { sent, waiting, needsPull } = await push();
       if (admitPage && (full || needsPull)) await pullChanges(link);
-      if (!waiting) await db.write(noteSuccess);
+      if ((sent || full) && !waiting) await db.write(noteSuccess);
       onActivity({ syncing: false, problem: null });
       return waiting ? "waiting" : "done";
     } catch (error) {

@@ -83,9 +83,10 @@ async function sendBatch(link, items) {
 const isRoutine = ({ entity, status }) =>
   status === "applied" && (entity === "stepResult" || entity === "photo");
 
-/** Sends the outbox in order. Answers `{waiting, needsPull}`. */
+/** Sends the outbox in order. Answers `{sent, waiting, needsPull}`. */
 export async function pushOutbox(link) {
   const waitingLanes = new Set();
+  let sent = false;
   let needsPull = false;
   for (;;) {
     const items = await link.db.read(queuedItems, {
@@ -93,10 +94,11 @@ export async function pushOutbox(link) {
       limit: LIMITS.itemsPerPush,
     });
     if (items.length === 0) break;
+    sent = true;
     for (const outcome of await sendBatch(link, oneRequestOf(items))) {
       if (outcome.status === "retry") waitingLanes.add(outcome.lane);
       else needsPull ||= !isRoutine(outcome);
     }
   }
-  return { waiting: waitingLanes.size > 0, needsPull };
+  return { sent, waiting: waitingLanes.size > 0, needsPull };
 }

@@ -153,6 +153,7 @@ export function createSession({ onSession, onSync, ...device }) {
       onSession({ lapsed: false });
       workplaces?.syncNow();
     } else {
+      client?.close();
       await closeData();
       account = { ...SIGNED_OUT, user: reply.user };
       connect(tokens);
@@ -162,6 +163,7 @@ export function createSession({ onSession, onSync, ...device }) {
   }
 
   async function signOut() {
+    client?.close();
     await closeData();
     const userId = account.user?.id;
     for (const workspaceId of await vault.workspacesOf(userId)) {
@@ -180,7 +182,7 @@ export function createSession({ onSession, onSync, ...device }) {
     signedIn: (reply) => inTurn(() => signedIn(reply)),
     joined: (reply) => update(() => moveTo(account, reply)),
     refreshAccount,
-    signOut: () => inTurn(signOut),
+    signOut: () => inTurn(() => signOut().catch(showFailure)),
     api: () => client ?? withVerbs(send),
     publicApi: withVerbs(send),
     workplaces: () => workplaces,

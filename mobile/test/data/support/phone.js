@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
-import { mkdtempSync, rmSync } from "node:fs";
+import { EventEmitter, once } from "node:events";
+import { mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
@@ -32,8 +33,10 @@ export async function openPhone(server, person, options = {}) {
   const { encrypted, wrapDriver = (driver) => driver } = options;
   const folder = mkdtempSync(join(tmpdir(), "phone-"));
   const timers = createTimers();
+  const events = new EventEmitter();
   const phone = {
     folder,
+    files: () => readdirSync(folder),
     clock: createClock(),
     secrets: createSecrets(),
     /** What the system claims. Use the server's faults to really cut it off. */
@@ -41,7 +44,11 @@ export async function openPhone(server, person, options = {}) {
     /** What the app logged as its own faults. */
     errors: [],
 
-    run: (operation, input) => phone.state.db.write(operation, input),
+    async run(operation, input) {
+      const result = await phone.state.db.write(operation, input);
+      await phone.state.db.settled();
+      return result;
+    },
     read: (query, input) => phone.state.db.read(query, input),
     today: () => localDay(phone.clock.now()),
 
@@ -53,6 +60,11 @@ export async function openPhone(server, person, options = {}) {
         await workplaces?.idle();
         await phone.session.settled();
       } while (workplaces !== phone.session.workplaces());
+    },
+    /** For a change of session that sync sets off but does not wait for. */
+    async until(holds) {
+      while (!holds(phone.state)) await once(events, "session");
+      await phone.idle();
     },
     async sync() {
       await phone.session.workplaces().syncNow();
@@ -85,7 +97,10 @@ export async function openPhone(server, person, options = {}) {
         timers,
         isOnline: () => phone.online,
         log: { error: (...words) => phone.errors.push(words) },
-        onSession: (change) => Object.assign(phone.state, change),
+        onSession(change) {
+          Object.assign(phone.state, change);
+          events.emit("session");
+        },
         onSync: (change) => Object.assign(phone.status, change),
       });
       await phone.session.restore();

@@ -3,6 +3,7 @@ import {
   isFinished,
   newVisit,
   pickFields,
+  raisesStatus,
   reliedBasis,
   skipReasonSchema,
   visitId as visitIdOf,
@@ -65,6 +66,9 @@ export async function startJob(tx, { jobId, position }) {
 }
 
 async function finish(tx, visit, change) {
+  const job = await getOrRefuse(tx, "jobs", visit.jobId);
+  const isRecord = visit.run === job.run && raisesStatus(job, change);
+  await tx.put("visits", { ...visit, isRecord });
   await tx.remove("drafts", "WHERE visitId = ?", [visit.id]);
   return recordChange(tx, visit, change);
 }
@@ -81,14 +85,17 @@ export async function skipJob(tx, { reason, position, ...target }) {
   const visit = await visitToSkip(tx, target);
   if (visit.status === "skipped") return visit;
   if (isFinished(visit)) throw alreadyFinished();
-  await tx.put("visits", { ...visit, basis: null });
-  return finish(tx, visit, {
-    status: "skipped",
-    skippedAt: await nextInstant(tx, visit),
-    skipReason,
-    skippedPosition: position ?? undefined,
-    visit: visit.startedAt ? undefined : seenBy(visit),
-  });
+  return finish(
+    tx,
+    { ...visit, basis: null },
+    {
+      status: "skipped",
+      skippedAt: await nextInstant(tx, visit),
+      skipReason,
+      skippedPosition: position ?? undefined,
+      visit: visit.startedAt ? undefined : seenBy(visit),
+    },
+  );
 }
 
 const keepLastAnswers = (tx, { asked }) =>
@@ -113,13 +120,16 @@ export async function completeJob(tx, { visitId, position }) {
   await removeResults(tx, visit, results.filter(among(resultIds)));
   await removePhotos(tx, visit, photos.filter(among(photoIds)));
   await keepLastAnswers(tx, evaluation);
-  await tx.put("visits", { ...visit, flags: evaluation.flags });
-  return finish(tx, visit, {
-    status: "completed",
-    completedAt: await nextInstant(tx, visit),
-    completedPosition: position ?? undefined,
-    basis: reliedBasis(evaluation),
-  });
+  return finish(
+    tx,
+    { ...visit, flags: evaluation.flags },
+    {
+      status: "completed",
+      completedAt: await nextInstant(tx, visit),
+      completedPosition: position ?? undefined,
+      basis: reliedBasis(evaluation),
+    },
+  );
 }
 
 /** For a fix that came just after the transition named by `status` was saved. */
