@@ -68,9 +68,9 @@ describe("push", () => {
     const { owner } = company;
     const other = await scheduleJob(company);
     const siteId = randomUUID();
-    const job = { ...other, id: randomUUID() };
+    const job = await scheduleJob(company);
     const queue = [
-      item("job", job.id, { ...job, siteId }),
+      item("job", job.id, { siteId }),
       item("job", job.id, { routeOrder: 7 }),
       item("job", other.id, { routeOrder: 5 }),
     ];
