@@ -107,6 +107,14 @@ export const ROUTES = {
     OFFICE,
     ({ job }) => [`/templates/${job.templateId}`, FIVE_STEPS],
   ],
+  "GET /sites/:siteId/log": [
+    OFFICE,
+    ({ job }) => [`/sites/${job.siteId}/log?from=${job.date}&to=${job.date}`],
+  ],
+  "GET /exports/readings.csv": [
+    ANY_OFFICE,
+    ({ job }) => [`/exports/readings.csv?from=${job.date}&to=${job.date}`],
+  ],
   "GET /photos/:id": [JOB_HOLDERS, ({ photoId }) => [`/photos/${photoId}`]],
   "POST /photos/:id": [
     ["worker"],
