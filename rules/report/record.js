@@ -71,9 +71,13 @@ export const recordItems = ({ items }) =>
       item.state !== "hidden" && !(item.step.type === "parts" && item.done),
   );
 
-/** How many of the record's photos and signatures the server has. */
-export function photoTally({ asked }) {
-  const photos = asked.filter(hasAnswer).flatMap((item) => item.photos);
+/** The record's photos and signatures. */
+export const recordPhotos = ({ asked }) =>
+  asked.filter(hasAnswer).flatMap((item) => item.photos);
+
+/** How many of them the server has. */
+export function photoTally(evaluation) {
+  const photos = recordPhotos(evaluation);
   const received = photos.filter((photo) => photo.remoteUrl).length;
   return { received, total: photos.length };
 }

@@ -1,8 +1,10 @@
 import { useState } from "react";
 
-// Only a failed request's own message is fit to show.
+// Only a failed request's or a refusal's own message is fit to show.
 const wordsFor = (error) =>
-  error.kind ? error.message : "Something went wrong on this phone. Try again.";
+  error.kind || error.name === "Refusal"
+    ? error.message
+    : "Something went wrong on this phone. Try again.";
 
 /** `attempt(action)` runs it, with `busy` meanwhile and `problem` if it fails. */
 export default function useAttempt() {

@@ -1,5 +1,6 @@
 import { watchAppState } from "@/services/device/appState";
 import { watchConnectivity } from "@/services/device/connectivity";
+import { removeSharedFiles } from "@/services/device/documents";
 import { serverUrl, serverUrlProblem } from "@/services/device/serverUrl";
 import log from "@/utils/log";
 import { refreshAccount, restoreSession, useSession } from "./session";
@@ -28,6 +29,7 @@ function onAppState(inForeground) {
 
 /** Restores the session and starts what triggers sync. Answers how to stop. */
 export function startApp() {
+  removeSharedFiles();
   restoreSession().then(checkForWorkspace);
   if (serverUrlProblem()) return undefined;
   watchToday(syncNow);

@@ -1,5 +1,12 @@
 // Days ("yyyy-MM-dd") and instants in words, in the phone's time zone.
-import { format, isThisYear, isToday, isTomorrow, isYesterday, parseISO } from "date-fns";
+import {
+  format,
+  isThisYear,
+  isToday,
+  isTomorrow,
+  isYesterday,
+  parseISO,
+} from "date-fns";
 
 function withYearIfOther(text, pattern) {
   const date = parseISO(text);
@@ -23,4 +30,5 @@ export function relativeDay(day) {
 export const timeOfDay = (instant) => format(parseISO(instant), "h:mm a");
 
 /** "Mar 10, 5:30 PM" */
-export const dayAndTime = (instant) => `${shortDay(instant)}, ${timeOfDay(instant)}`;
+export const dayAndTime = (instant) =>
+  `${shortDay(instant)}, ${timeOfDay(instant)}`;

@@ -10,8 +10,15 @@ import {
 import Row from "@/components/Row";
 import RowGroup from "@/components/RowGroup";
 import Screen from "@/components/Screen";
+import { useAttentionCount } from "@/stores/review";
+
+function describeWaiting(count) {
+  if (count === 0) return "Nothing to review";
+  return count === 1 ? "1 visit to review" : `${count} visits to review`;
+}
 
 export default function OfficeScreen({ navigation }) {
+  const waiting = useAttentionCount();
   const link = (route, icon, title, props) => (
     <Row
       icon={icon}
@@ -23,7 +30,10 @@ export default function OfficeScreen({ navigation }) {
   return (
     <Screen title="Office">
       <RowGroup title="Jobs">
-        {link("Attention", Flag, "Needs attention")}
+        {link("Attention", Flag, "Needs attention", {
+          tone: waiting > 0 ? "amber" : "neutral",
+          subtitle: describeWaiting(waiting),
+        })}
         {link("DayBoard", CalendarDays, "Day board")}
         {link("FinishedJobs", ClipboardCheck, "Finished jobs")}
       </RowGroup>

@@ -1,2 +1,14 @@
+import Attention from "./attention";
+import Export from "./export";
+import FinishedJobs from "./finishedJobs";
+import JobReview from "./jobReview";
+import SiteLog from "./siteLog";
+
 /** The screens for owners and dispatchers, by route name. */
-export default {};
+export default {
+  Attention,
+  Export,
+  FinishedJobs,
+  JobReview,
+  SiteLog,
+};

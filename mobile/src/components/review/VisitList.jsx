@@ -1,0 +1,91 @@
+import { FlashList } from "@shopify/flash-list";
+import { View } from "react-native";
+import { CONFLICTS, finishedAtOf, needsAttention, workerName } from "@rules";
+import { timeOfDay, relativeDay } from "@/utils/dates";
+import EmptyState from "../EmptyState";
+import GroupHeading from "../GroupHeading";
+import Row from "../Row";
+import RowGroup from "../RowGroup";
+import StatusPill from "../StatusPill";
+import Text from "../Text";
+import Pending from "./Pending";
+import { visitStatus } from "./visitStatus";
+
+const REASONS_SHOWN = 2;
+
+const reasonsOf = ({ conflicts, skipReason, flags }) =>
+  [
+    ...conflicts.map((code) => CONFLICTS[code]),
+    skipReason,
+    ...flags.map(({ message }) => message),
+  ].filter(Boolean);
+
+function pillOf(visit) {
+  const { conflicts, flags, reviewedAt } = visit;
+  if (reviewedAt) return { tone: "green", text: "Reviewed" };
+  if (conflicts.length > 0) return { tone: "red", text: "Conflict" };
+  if (flags.length === 0) return visitStatus(visit);
+  const text = flags.length === 1 ? "1 flag" : `${flags.length} flags`;
+  return { tone: "amber", text };
+}
+
+function VisitRow({ visit, customer, site, worker, onPress }) {
+  const at = finishedAtOf(visit) ?? visit.startedAt;
+  const reasons = needsAttention(visit) ? reasonsOf(visit) : [];
+  const byWhom = [workerName(worker), at && timeOfDay(at)]
+    .filter(Boolean)
+    .join(", ");
+  return (
+    <RowGroup className="pb-2">
+      <Row
+        title={customer?.name}
+        subtitle={`${site?.address}\n${byWhom}`}
+        onPress={onPress}
+      >
+        <StatusPill {...pillOf(visit)} />
+        {reasons.slice(0, REASONS_SHOWN).map((reason, index) => (
+          <Text key={index} variant="small" numberOfLines={2}>
+            {reason}
+          </Text>
+        ))}
+        {reasons.length > REASONS_SHOWN && (
+          <Text variant="small" tone="soft">
+            and {reasons.length - REASONS_SHOWN} more
+          </Text>
+        )}
+      </Row>
+    </RowGroup>
+  );
+}
+
+/** `rows` are {visit, customer, site, worker} in order of their days, or undefined while they load. */
+export default function VisitList({ rows, error, showMore, empty, onOpen }) {
+  if (!rows) return <Pending error={error} />;
+  if (rows.length === 0) return <EmptyState {...empty} />;
+  const renderRow = ({ item, index }) => (
+    <View>
+      {rows[index - 1]?.visit.date !== item.visit.date && (
+        <GroupHeading
+          title={relativeDay(item.visit.date)}
+          className="mb-2 mt-2"
+        />
+      )}
+      <VisitRow {...item} onPress={() => onOpen(item.visit)} />
+    </View>
+  );
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ visit }) => visit.id}
+      renderItem={renderRow}
+      onEndReached={showMore}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 8 }}
+      ListFooterComponent={
+        <Text variant="small" tone="soft" className="py-4 text-center">
+          Older visits are in each site's log, and in the export.
+        </Text>
+      }
+    />
+  );
+}

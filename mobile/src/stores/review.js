@@ -1,0 +1,87 @@
+import { useMemo, useState } from "react";
+import {
+  isJobRecord,
+  recordPhotos,
+  renderReport,
+  reportTitle,
+  reviewOf,
+} from "@rules";
+import {
+  finishedVisits,
+  listMembers,
+  markReviewed,
+  reopenJob,
+  visitsNeedingAttention,
+} from "@/services/database";
+import { attentionCount, jobLists } from "@/services/database/queries/records";
+import { printPage, sharePage } from "@/services/device/documents";
+import { api, run, useLiveQuery } from "./data";
+import { useRemote } from "./remote";
+import { useSession } from "./session";
+
+const PAGE = 100;
+
+const latestDayFirst = (a, b) => b.visit.date.localeCompare(a.visit.date);
+
+function useVisits(query, isListed = () => true) {
+  const [limit, setLimit] = useState(PAGE);
+  const { data, error } = useLiveQuery(
+    query,
+    { limit },
+    { keepPrevious: true },
+  );
+  const showMore = () => data?.length === limit && setLimit(limit + PAGE);
+  return { rows: data?.filter(isListed).sort(latestDayFirst), error, showMore };
+}
+
+export const useVisitsNeedingAttention = () =>
+  useVisits(visitsNeedingAttention);
+
+export const useFinishedVisits = () =>
+  useVisits(finishedVisits, ({ visit, job }) => isJobRecord(visit, job));
+
+export const useAttentionCount = () => useLiveQuery(attentionCount).data ?? 0;
+
+/** From the phone's rows or, for a job older than those, from the server. */
+export function useJobReview({ jobId, visitId }) {
+  const held = useLiveQuery(jobLists, { jobId });
+  const fetched = useRemote(
+    api.get,
+    held.data === null ? `/jobs/${jobId}` : null,
+  );
+  const members = useLiveQuery(listMembers).data;
+  const lists = held.data ?? fetched.data;
+  const review = useMemo(
+    () => lists && members && reviewOf({ lists, members, visitId }),
+    [lists, members, visitId],
+  );
+  return {
+    review,
+    isOnPhone: Boolean(held.data),
+    error: held.error ?? fetched.error,
+  };
+}
+
+export const setReviewed = (visitId) => run(markReviewed, { visitId });
+
+export const reopen = (id) => run(reopenJob, { id });
+
+/** `way` is "share" or "print", and `images` are those of `usePhotoUris`. */
+export async function sendReport(way, { review, images, noteIds }) {
+  const { visit, template, evaluation, worker } = review;
+  const report = {
+    visit,
+    template,
+    evaluation,
+    worker,
+    noteIds,
+    company: useSession.getState().workspace.name,
+    customer: review.customer?.name,
+    address: review.site?.address,
+    pictures: Object.fromEntries(
+      recordPhotos(evaluation).map(({ id }) => [id, images[id]?.uri]),
+    ),
+  };
+  const page = { title: reportTitle(report), html: renderReport(report) };
+  await (way === "print" ? printPage(page) : sharePage(page));
+}
