@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import Theme from "@/styles/Theme";
+import BounceShield from "./BounceShield";
 import ErrorBoundary from "./ErrorBoundary";
 import Toasts from "./Toasts";
 
@@ -21,6 +22,7 @@ export default function AppFrame({ sunMode, children }) {
                 <Toasts />
               </View>
             </View>
+            <BounceShield />
           </Theme>
         </KeyboardProvider>
       </SafeAreaProvider>

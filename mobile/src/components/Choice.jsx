@@ -33,7 +33,7 @@ function Tick({ chosen, multiple }) {
   );
 }
 
-function Option({ option, chosen, multiple, layout, onPress }) {
+function Option({ option, chosen, multiple, layout, guarded, onPress }) {
   const ink = chosen ? "onInk" : "ink";
   const inRow = layout === "rows";
   const icon = chosen && layout === "chips" ? Check : option.icon;
@@ -44,6 +44,7 @@ function Option({ option, chosen, multiple, layout, onPress }) {
       accessibilityHint={option.hint}
       checked={chosen}
       main={inRow}
+      guarded={guarded}
       onPress={onPress}
       className={`flex-row items-center border-2 ${layouts[layout].option} ${chosen ? "border-ink bg-ink" : "border-outline bg-card"}`}
     >
@@ -70,6 +71,7 @@ export default function Choice({
   onChange,
   multiple = false,
   layout = "rows",
+  guarded,
   ...labelling
 }) {
   const values = multiple ? (value ?? []) : [value];
@@ -87,7 +89,7 @@ export default function Choice({
         {options.map((option) => (
           <Option
             key={String(option.value)}
-            {...{ option, multiple, layout }}
+            {...{ option, multiple, layout, guarded }}
             chosen={values.includes(option.value)}
             onPress={() =>
               onChange(multiple ? toggled(option.value) : option.value)

@@ -2,6 +2,7 @@ import { Modal, Pressable, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Theme, { useSunMode } from "@/styles/Theme";
+import BounceShield from "./BounceShield";
 
 /** The dimmed layer under a sheet or a dialog. A tap on it, Back or Escape closes it. */
 export default function Overlay({ label, onClose, className, children }) {
@@ -36,6 +37,7 @@ export default function Overlay({ label, onClose, className, children }) {
               {children}
             </View>
           </KeyboardAvoidingView>
+          <BounceShield />
         </Theme>
       </GestureHandlerRootView>
     </Modal>

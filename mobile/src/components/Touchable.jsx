@@ -1,6 +1,10 @@
 import { Pressable } from "react-native";
+import { guardAgainstBounce } from "@/utils/bounce";
 
-/** The base of every control: big enough for a glove, and it shows that it was pressed. */
+/**
+ * The base of every control: big enough for a glove, and it shows that it was pressed.
+ * `guarded` is for a tap that puts another control under the finger.
+ */
 export default function Touchable({
   role = "button",
   label,
@@ -9,6 +13,7 @@ export default function Touchable({
   busy,
   disabled = false,
   main = false,
+  guarded = false,
   onPress,
   className = "",
   ...props
@@ -22,7 +27,10 @@ export default function Touchable({
       aria-busy={busy}
       disabled={disabled || busy}
       // The press event is withheld, so that an action can be passed as it is.
-      onPress={() => onPress?.()}
+      onPress={(event) => {
+        if (guarded) guardAgainstBounce(event.nativeEvent);
+        onPress?.();
+      }}
       className={`min-w-target select-none active:opacity-60 ${main ? "min-h-main" : "min-h-target"} ${className}`}
       {...props}
     />
