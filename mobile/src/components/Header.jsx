@@ -10,6 +10,7 @@ export default function Header({
   onBack,
   backIcon = ArrowLeft,
   backLabel = "Go back",
+  middle,
   right,
 }) {
   const insets = useSafeAreaInsets();
@@ -27,6 +28,7 @@ export default function Header({
           />
         )}
         <View className="flex-1 pr-1">
+          {middle}
           {title ? (
             <Text
               role="heading"

@@ -32,3 +32,14 @@ export const timeOfDay = (instant) => format(parseISO(instant), "h:mm a");
 /** "Mar 10, 5:30 PM" */
 export const dayAndTime = (instant) =>
   `${shortDay(instant)}, ${timeOfDay(instant)}`;
+
+const clockWords = (time) => timeOfDay(`2000-01-01T${time}`);
+
+/** A job's time window: "8:00 AM – 10:00 AM", "From 8:00 AM", "By 10:00 AM" or "Any time". */
+export function windowWords({ windowStart, windowEnd }) {
+  if (windowStart && windowEnd) {
+    return `${clockWords(windowStart)} – ${clockWords(windowEnd)}`;
+  }
+  if (windowStart) return `From ${clockWords(windowStart)}`;
+  return windowEnd ? `By ${clockWords(windowEnd)}` : "Any time";
+}

@@ -1,2 +1,8 @@
+import Checklist from "./checklist";
+import Practice from "./practice";
+
 /** The screens of one job, by route name. */
-export default {};
+export default {
+  Checklist,
+  Practice,
+};

@@ -1,0 +1,71 @@
+import { useState } from "react";
+import { X } from "../icons";
+import CantDoSheet from "./CantDoSheet";
+import Overview from "./Overview";
+import ProgressBar from "./ProgressBar";
+import SavedPill from "./SavedPill";
+import StepCounter from "./StepCounter";
+import StepScreen from "./StepScreen";
+import Summary from "./Summary";
+import TypoQuestion from "./TypoQuestion";
+
+/** A checklist, one step on a screen, then its summary. `run` is the state of stores/run. */
+export default function Runner({
+  run,
+  title,
+  stop,
+  practice = false,
+  onLeave,
+  onComplete,
+  onSkip,
+}) {
+  const { item, evaluation, stepsBefore, saved, doubt, actions } = run;
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+  const total = evaluation.asked.length;
+
+  const header = {
+    backIcon: X,
+    backLabel: "Leave the checklist",
+    // Unsaved input stays as a draft, so leaving needs no question and never fails.
+    onBack: () => actions.settle().finally(() => onLeave()),
+    middle: (
+      <StepCounter
+        {...{ item, stepsBefore, total }}
+        fallback={title}
+        onPress={() => actions.leave(() => setSheet("overview"))}
+      />
+    ),
+    right: <SavedPill saved={saved} practice={practice} />,
+    pinned: <ProgressBar done={stepsBefore} total={total} />,
+  };
+
+  return (
+    <>
+      {item ? (
+        <StepScreen
+          key={item.id}
+          run={run}
+          header={header}
+          onCantDo={() => setSheet("cantDo")}
+        />
+      ) : (
+        <Summary {...{ run, header, title, onComplete }} />
+      )}
+      {sheet === "overview" && (
+        <Overview {...{ run, title, stop, onSkip }} onClose={closeSheet} />
+      )}
+      {sheet === "cantDo" && (
+        <CantDoSheet onGive={actions.cantDo} onClose={closeSheet} />
+      )}
+      {doubt && !doubt.error && (
+        <TypoQuestion
+          step={item.step}
+          doubt={doubt}
+          onChoose={actions.resolveDoubt}
+          onClose={actions.dismissDoubt}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { useEffect, useRef, useState } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Svg, { Path, Rect } from "react-native-svg";
+import { palettes } from "@/styles/palettes";
+import Text from "../Text";
+
+const { card: PAPER, ink: INK } = palettes.sun;
+
+const point = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
+
+/** A PNG's size is in its first bytes, and differs from the view's by the screen's density. */
+function pngSize(base64) {
+  const header = atob(base64.slice(0, 32));
+  const at = (start) =>
+    header.charCodeAt(start + 2) * 256 + header.charCodeAt(start + 3);
+  return { width: at(16), height: at(20) };
+}
+
+const drawPng = (svg) => new Promise((resolve) => svg.toDataURL(resolve));
+
+/** `strokes` are SVG paths. `onInk(strokes, draw)` is called when they have no picture yet. */
+export default function SignaturePad({ strokes, hasPicture, onStroke, onInk }) {
+  const svg = useRef(null);
+  const path = useRef("");
+  const [wet, setWet] = useState("");
+  const [isLaidOut, setLaidOut] = useState(false);
+
+  useEffect(() => {
+    if (!isLaidOut || strokes.length === 0 || hasPicture) return;
+    onInk(strokes, async () => {
+      const base64 = await drawPng(svg.current);
+      return { type: "image/png", base64, ...pngSize(base64) };
+    });
+  }, [isLaidOut, strokes, hasPicture, onInk]);
+
+  const pen = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin((touch) => {
+      path.current = `M${point(touch)}`;
+    })
+    .onUpdate((touch) => {
+      path.current += `L${point(touch)}`;
+      setWet(path.current);
+    })
+    .onFinalize(() => {
+      // A touch that never moved is a raindrop or a knuckle, not ink.
+      if (path.current.includes("L")) onStroke(path.current);
+      path.current = "";
+      setWet("");
+    });
+
+  const ink = [...strokes, wet].join("");
+  return (
+    <GestureDetector gesture={pen}>
+      <View
+        collapsable={false}
+        accessible
+        role="img"
+        aria-label="Signature pad"
+        style={{ flex: 1 }}
+        onLayout={() => setLaidOut(true)}
+      >
+        <Svg ref={svg} width="100%" height="100%">
+          <Rect width="100%" height="100%" fill={PAPER} />
+          <Path
+            d={ink}
+            fill="none"
+            stroke={INK}
+            strokeWidth={3}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+        <View className="pointer-events-none absolute inset-x-4 bottom-3 border-t-2 border-divider pt-1">
+          <Text variant="small" tone="soft" className="select-none">
+            Sign above the line
+          </Text>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,32 @@
+import { View } from "react-native";
+import Choice from "../../Choice";
+import PreviousValues from "../PreviousValues";
+import ProblemNotice from "../ProblemNotice";
+import StepTitle from "../StepTitle";
+
+export default function ChoiceStep({ item, actions }) {
+  const { step, value } = item;
+  const chooseOne = (id) =>
+    actions.answer({ choices: [id] }, { movesOn: true });
+  const chooseMany = (choices) =>
+    choices.length > 0 ? actions.answer({ choices }) : actions.clear();
+  return (
+    <>
+      <View className="grow gap-2">
+        <StepTitle item={item} />
+        <PreviousValues item={item} />
+      </View>
+      {item.problem && <ProblemNotice />}
+      <Choice
+        guarded
+        className="pb-1"
+        label={step.multiple ? "Choose all that apply" : item.title}
+        hideLabel={!step.multiple}
+        multiple={step.multiple}
+        options={step.options.map(({ id, label }) => ({ value: id, label }))}
+        value={step.multiple ? value : value?.[0]}
+        onChange={step.multiple ? chooseMany : chooseOne}
+      />
+    </>
+  );
+}

@@ -1,0 +1,117 @@
+import { LIMITS, describeMaterial } from "@rules";
+import { View } from "react-native";
+import Button from "../../Button";
+import { Check, Plus } from "../../icons";
+import Notice from "../../Notice";
+import Row from "../../Row";
+import RowGroup from "../../RowGroup";
+import StatusPill from "../../StatusPill";
+import Text from "../../Text";
+import DoseCard from "../DoseCard";
+import MaterialSheet from "../MaterialSheet";
+import { formFor, newForm } from "../materialForm";
+import StepTitle from "../StepTitle";
+
+const NO_ADVICE = { suggestions: [], gaps: [], warning: null, rowsToCheck: [] };
+
+export default function MaterialsStep({ item, draft, failure, actions }) {
+  const rows = Array.isArray(item.value) ? item.value : [];
+  const { suggestions, gaps, warning, rowsToCheck } = item.doses ?? NO_ADVICE;
+  const record = (materials) =>
+    materials.length > 0 ? actions.answer({ materials }) : actions.clear();
+
+  // Saving a dose again vouches for it against the readings as they now are.
+  function saveRow(row) {
+    const advice = suggestions.find(
+      (each) => each.row.productId === row.productId,
+    );
+    const checked = { ...row, dose: (row.dose && advice?.row.dose) ?? null };
+    const next = [...rows];
+    next[draft.index ?? rows.length] = checked;
+    record(next);
+  }
+
+  return (
+    <>
+      <StepTitle item={item} />
+      {warning && <Notice tone="red" title={warning} />}
+      {rows.length > 0 && (
+        <RowGroup>
+          {rows.map((row, index) => (
+            <Row
+              key={index}
+              icon={Check}
+              tone="green"
+              title={describeMaterial(row)}
+              onPress={() => actions.editDraft(formFor(row, index))}
+            >
+              {rowsToCheck.includes(index) && (
+                <StatusPill
+                  tone="amber"
+                  text="A reading changed. Check the amount"
+                />
+              )}
+            </Row>
+          ))}
+        </RowGroup>
+      )}
+      {suggestions
+        .filter(({ taken }) => !taken)
+        .map((suggestion) => (
+          <DoseCard
+            key={suggestion.id}
+            suggestion={suggestion}
+            onTake={() => record([...rows, suggestion.row])}
+          />
+        ))}
+      {suggestions
+        .filter(({ taken, caution }) => taken && caution)
+        .map(({ id, row, caution }) => (
+          <Notice key={id} tone="amber" title={row.name} message={caution} />
+        ))}
+      {gaps.length > 0 && <Notice message={gaps.join("\n")} />}
+      {rows.length > 0 && item.needs && (
+        <Text variant="strong" tone="amber">
+          {item.needs}
+        </Text>
+      )}
+      <View className="grow justify-end gap-2 py-1">
+        {rows.length < LIMITS.materialsPerStep && (
+          <Button
+            tall
+            guarded
+            title="Add a product"
+            icon={Plus}
+            variant="quiet"
+            onPress={() => actions.editDraft(newForm(item.step))}
+          />
+        )}
+        {rows.length === 0 && (
+          <Button
+            tall
+            guarded
+            title="None used"
+            icon={item.result?.boolValue === false ? Check : undefined}
+            variant={item.result?.boolValue === false ? "main" : "quiet"}
+            onPress={() =>
+              actions.answer({ boolValue: false }, { movesOn: true })
+            }
+          />
+        )}
+      </View>
+      {draft && (
+        <MaterialSheet
+          step={item.step}
+          form={draft}
+          failure={failure}
+          onChange={actions.editDraft}
+          onSave={saveRow}
+          onRemove={() =>
+            record(rows.filter((_, index) => index !== draft.index))
+          }
+          onClose={() => actions.editDraft(null)}
+        />
+      )}
+    </>
+  );
+}

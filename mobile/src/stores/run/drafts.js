@@ -1,0 +1,45 @@
+// A draft is half-given input. It stays on the phone, and becomes the answer
+// when the worker leaves its step.
+import { cleanText, isImplausible, likelyMeant, parseReading } from "@rules";
+
+const SETTLE = {
+  reading(writes, item, { text }) {
+    const { value } = parseReading(text);
+    return value === null
+      ? writes.clearAnswer(item)
+      : writes.saveAnswer(item, { numberValue: value });
+  },
+
+  note: (writes, item, { text }) =>
+    cleanText(text)
+      ? writes.saveAnswer(item, { text })
+      : writes.clearAnswer(item),
+
+  async signature(writes, item, { name, strokes, picture }) {
+    if (strokes) await writes.replacePhotos(item, picture);
+    if (name === undefined) return;
+    await (cleanText(name)
+      ? writes.saveAnswer(item, { signerName: name })
+      : writes.clearAnswer(item));
+  },
+
+  parts: (writes, item, { name }) =>
+    writes.addParts(item, [cleanText(name)].filter(Boolean)),
+};
+
+/** A half-filled product form has its own Save, so leaving does not record it. */
+export const settlesOnLeaving = (item) => item.step.type in SETTLE;
+
+export const settleDraft = (writes, item, draft) =>
+  SETTLE[item.step.type](writes, item, draft);
+
+/** Why a draft cannot be saved as it is: `{error}`, `{value, meant}` for a likely typo, or null. */
+export function doubtAbout(item, draft) {
+  if (item.step.type !== "reading" || draft.confirmed) return null;
+  const { value, error } = parseReading(draft.text);
+  if (error) return { error };
+  if (value === null || value === item.value) return null;
+  return isImplausible(item.step, value)
+    ? { value, meant: likelyMeant(item.step, value, item.range ?? {}) }
+    : null;
+}

@@ -1,0 +1,38 @@
+// Which step comes next. A place is an item's id, or SUMMARY.
+export const SUMMARY = "summary";
+
+const indexOf = ({ items }, place) =>
+  place === SUMMARY ? items.length : items.findIndex(({ id }) => id === place);
+
+const isAsked = (item) => item.state === "asked";
+
+/** The item at a place, unless the place is the summary or is now hidden. */
+export const itemAt = ({ items }, place) =>
+  items.find(({ id, state }) => id === place && state !== "hidden") ?? null;
+
+/** Where to begin: the remembered place if it is still there, else the first open step. */
+export function startingPlace(evaluation, place) {
+  if (place === SUMMARY || itemAt(evaluation, place)) return place;
+  return evaluation.asked.find((item) => !item.done)?.id ?? SUMMARY;
+}
+
+/** After a detour, only steps that have become necessary come before `returnTo`. */
+export function placeAfter(evaluation, place, returnTo) {
+  const from = indexOf(evaluation, place) + 1;
+  if (!returnTo)
+    return evaluation.items.slice(from).find(isAsked)?.id ?? SUMMARY;
+  const necessary = evaluation.items
+    .slice(from, Math.max(from, indexOf(evaluation, returnTo)))
+    .find((item) => isAsked(item) && item.step.required && !item.done);
+  return necessary?.id ?? startingPlace(evaluation, returnTo);
+}
+
+const askedBefore = (evaluation, place) =>
+  evaluation.items.slice(0, indexOf(evaluation, place)).filter(isAsked);
+
+export const placeBefore = (evaluation, place) =>
+  askedBefore(evaluation, place).pop()?.id ?? null;
+
+/** How many of the visit's steps come before this place. */
+export const stepsBefore = (evaluation, place) =>
+  askedBefore(evaluation, place).length;

@@ -1,0 +1,76 @@
+// Each write commits to the storage first, then gives the change to the run's record.
+import { answerFields, slotId } from "@rules";
+import { z } from "zod";
+
+const answerSchema = z.object(answerFields);
+
+const slotOf = (item) => ({
+  stepId: item.step.id,
+  partId: item.part?.id ?? null,
+});
+
+const outside = (item) => (row) => slotId(row.stepId, row.partId) !== item.id;
+
+/**
+ * `record` is {basis, results, photos}. `storage` has:
+ * saveAnswer(slot, fields) and addPhoto(slot, picture), which give the row;
+ * addParts(added, present), which gives all the visit's parts; clearAnswer(slot),
+ * deletePhoto(photo) and retirePart(part).
+ */
+export function createWrites(storage, getRecord, apply) {
+  async function saveAnswer(item, fields) {
+    const result = await storage.saveAnswer(
+      slotOf(item),
+      answerSchema.parse(fields),
+    );
+    apply({ results: [...getRecord().results.filter(outside(item)), result] });
+  }
+
+  async function clearAnswer(item) {
+    if (getRecord().results.every(outside(item))) return;
+    await storage.clearAnswer(slotOf(item));
+    apply({ results: getRecord().results.filter(outside(item)) });
+  }
+
+  async function addPhoto(item, picture) {
+    const photo = await storage.addPhoto(slotOf(item), picture);
+    apply({ photos: [...getRecord().photos, photo] });
+  }
+
+  async function deletePhoto(photo) {
+    await storage.deletePhoto(photo);
+    apply({ photos: getRecord().photos.filter(({ id }) => id !== photo.id) });
+  }
+
+  /** The new ink is stored before the old goes, so a failure loses neither. */
+  async function replacePhotos(item, picture) {
+    const old = getRecord().photos.filter((photo) => !outside(item)(photo));
+    if (picture) await addPhoto(item, picture);
+    for (const photo of old) await deletePhoto(photo);
+  }
+
+  async function addParts(item, names) {
+    const { kind } = item.section.repeat;
+    const { basis } = getRecord();
+    const added = names.map((name) => ({ kind, name }));
+    const parts = await storage.addParts(added, basis.parts);
+    apply({ basis: { ...basis, parts } });
+  }
+
+  async function retirePart(part) {
+    await storage.retirePart(part);
+    const { basis } = getRecord();
+    const parts = basis.parts.filter(({ id }) => id !== part.id);
+    apply({ basis: { ...basis, parts } });
+  }
+
+  return {
+    saveAnswer,
+    clearAnswer,
+    addPhoto,
+    deletePhoto,
+    replacePhotos,
+    addParts,
+    retirePart,
+  };
+}
