@@ -26,6 +26,7 @@ export { default as CloudOff } from "lucide-react-native/icons/cloud-off";
 export { default as CloudUpload } from "lucide-react-native/icons/cloud-upload";
 export { default as Copy } from "lucide-react-native/icons/copy";
 export { default as Delete } from "lucide-react-native/icons/delete";
+export { default as DoorOpen } from "lucide-react-native/icons/door-open";
 export { default as Download } from "lucide-react-native/icons/download";
 export { default as Ellipsis } from "lucide-react-native/icons/ellipsis";
 export { default as Eye } from "lucide-react-native/icons/eye";

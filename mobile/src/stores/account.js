@@ -1,6 +1,7 @@
 import { openServerPage } from "@/services/device/webPage";
 import { api } from "./data";
 import { setInviteCode } from "./preferences";
+import { useRemote } from "./remote";
 import { joined, leftWorkspace, signOut, useSession } from "./session";
 import { useSignIn } from "./signIn";
 import { sendEverything } from "./sync";
@@ -23,6 +24,17 @@ export async function leaveCompany() {
   await api.post(isOwner ? "/workspaces/close" : "/workspaces/leave");
   await leftWorkspace();
 }
+
+// Asked afresh, because the company may have been handed to this person just now.
+async function loadSuccessors() {
+  const { membership } = await api.get("/me");
+  if (membership?.role !== "owner") return { isOwner: false };
+  const { members } = await api.get("/members");
+  const successors = members.filter(({ role }) => role !== "owner");
+  return { isOwner: true, successors };
+}
+
+export const useSuccessors = () => useRemote(loadSuccessors);
 
 /** `choice` is an owner's: `{successorId}` or `{closeWorkspace: true}`. */
 export async function requestDeletion(choice) {

@@ -17,8 +17,7 @@ async function loadCrew() {
 }
 
 /** `{members, inviteCodes}`, from the server. Only the office may ask. */
-export const useCrew = ({ wanted = true } = {}) =>
-  useRemote(loadCrew, wanted || null);
+export const useCrew = () => useRemote(loadCrew);
 
 export const createInvite = ({ days, ...invite }) =>
   api.post("/invite-codes", {

@@ -1,5 +1,6 @@
 import SettingsScreen from "../(tabs)/settings";
 import CreateCompanyScreen from "./createCompany";
+import DeletionRequestScreen from "./deletionRequest";
 import JoinScreen from "./join";
 import PracticeListScreen from "./practiceList";
 import SignInScreen from "./signIn";
@@ -17,4 +18,5 @@ export const unjoinedScreens = {
 /** For anyone who is signed in. */
 export const accountScreens = {
   SignInAgain: SignInScreen,
+  DeletionRequest: DeletionRequestScreen,
 };

@@ -3,6 +3,7 @@ import Export from "./export";
 import FinishedJobs from "./finishedJobs";
 import JobReview from "./jobReview";
 import SiteLog from "./siteLog";
+import MembersScreen from "./members";
 
 /** The screens for owners and dispatchers, by route name. */
 export default {
@@ -11,4 +12,5 @@ export default {
   FinishedJobs,
   JobReview,
   SiteLog,
+  Members: MembersScreen,
 };

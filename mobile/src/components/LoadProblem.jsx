@@ -1,0 +1,24 @@
+import Button from "./Button";
+import { WifiOff } from "./icons";
+import Notice from "./Notice";
+
+/** Why a screen that needs the server can't have it. `offlineTitle` names the task. */
+export default function LoadProblem({ error, offlineTitle, onSignIn }) {
+  if (error.kind === "unreachable") {
+    return (
+      <Notice
+        tone="amber"
+        icon={WifiOff}
+        title={offlineTitle}
+        message="This needs the server. It carries on by itself when signal returns."
+      />
+    );
+  }
+  return (
+    <Notice tone="amber" message={error.message}>
+      {error.kind === "lapsed" && (
+        <Button title="Sign in again" onPress={onSignIn} />
+      )}
+    </Notice>
+  );
+}
