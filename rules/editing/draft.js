@@ -120,4 +120,5 @@ function fingerprint(draft) {
 
 /** "7,50" typed over 7.5 is no change, and nor is an edit that was undone. */
 export const saveTheSame = (a, b) =>
-  a === b || fingerprint(a) === fingerprint(b);
+  a === b ||
+  (a.name.trim() === b.name.trim() && fingerprint(a) === fingerprint(b));

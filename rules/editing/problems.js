@@ -1,6 +1,6 @@
 import { parseReading } from "../checklist/numbers.js";
 import { templateProblems } from "../checklist/templateProblems.js";
-import { isStepRow, uncheckedContent } from "./draft.js";
+import { isStepRow, typedNumber, uncheckedContent } from "./draft.js";
 import { valueAt } from "./paths.js";
 import { uncheckedUnit } from "./stepChanges.js";
 
@@ -11,14 +11,29 @@ function unitProblems(draft, step) {
   return [{ rowId: step.id, path: ["unit"], reason }];
 }
 
+const UNCHOSEN = {
+  when: "Choose the step that it depends on",
+  chemical: "Choose a chemical",
+  productId: "Choose a product",
+};
+
+const lacksAnswer = ({ op, value }) =>
+  op !== "outOfRange" && typedNumber(value) === null;
+
+/** Plainer words than the schema's, for a field that is mistyped or not filled in yet. */
+function reasonFor(held, field) {
+  if (held === null) return UNCHOSEN[field];
+  if (held?.typed) return parseReading(held.typed).error;
+  if (held?.tests?.some(lacksAnswer)) return "Say which answer it depends on";
+}
+
 function refusalsOf(draft, otherTemplates) {
   const rows = new Map(draft.rows.map((row) => [row.id, row]));
   return templateProblems(uncheckedContent(draft), otherTemplates).map(
     ({ stepId, sectionId, path, reason }) => {
       const rowId = stepId ?? sectionId ?? null;
       const held = valueAt(rows.get(rowId) ?? draft, path);
-      const mistyped = held?.typed && parseReading(held.typed).error;
-      return { rowId, path, reason: mistyped || reason };
+      return { rowId, path, reason: reasonFor(held, path.at(-1)) ?? reason };
     },
   );
 }

@@ -6,7 +6,7 @@ import Dialog from "./Dialog";
  * Asks before a changed form is left, by button, swipe or Back.
  * Render `discardDialog`, and call `allowLeaving()` after a save, before navigating away.
  */
-export default function useDiscardGuard(changed) {
+export default function useDiscardGuard(changed, onDiscard) {
   const navigation = useNavigation();
   const allowed = useRef(false);
   const [heldAction, setHeldAction] = useState(null);
@@ -18,6 +18,7 @@ export default function useDiscardGuard(changed) {
 
   const discard = () => {
     setHeldAction(null);
+    onDiscard?.();
     navigation.dispatch(heldAction);
   };
 

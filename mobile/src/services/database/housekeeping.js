@@ -67,7 +67,7 @@ export async function tidyUp(tx) {
   await dropUnusedRecords(tx);
   await tx.remove(
     "drafts",
-    `WHERE NOT EXISTS
+    `WHERE visitId IS NOT NULL AND NOT EXISTS
        (SELECT 1 FROM visits WHERE id = drafts.visitId AND status = 'started')`,
   );
   await dropOldHistory(tx);

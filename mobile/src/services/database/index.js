@@ -9,6 +9,7 @@ export {
 } from "./operations/photos.js";
 export * from "./operations/records.js";
 export * from "./operations/review.js";
+export * from "./operations/templateDrafts.js";
 export * from "./operations/templates.js";
 export * from "./operations/transitions.js";
 export * from "./queries/directory.js";

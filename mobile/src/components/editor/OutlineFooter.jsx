@@ -1,0 +1,33 @@
+import { typedNumber } from "@rules";
+import EmptyState from "../EmptyState";
+import { ListChecks, Scale } from "../icons";
+import Row from "../Row";
+import RowGroup from "../RowGroup";
+import Fault from "./fields/Fault";
+import { counted } from "./words";
+
+export default function OutlineFooter({ field, onRecord }) {
+  if (field.value.rows.length === 0) {
+    return (
+      <EmptyState
+        icon={ListChecks}
+        title="No steps yet"
+        message="Tap Add for each thing that a worker does, in the order that they do it."
+      />
+    );
+  }
+  const { value, error } = field.at("keepYears");
+  const years = typedNumber(value);
+  return (
+    <RowGroup title="More" className="pt-4">
+      <Row
+        icon={Scale}
+        title="Legal record"
+        subtitle={years ? `Kept for ${counted(years, "year")}` : "No"}
+        onPress={onRecord}
+      >
+        {error && <Fault reason={error} />}
+      </Row>
+    </RowGroup>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { View } from "react-native";
+import Button from "../../Button";
+import Card from "../../Card";
+import Icon from "../../Icon";
+import { ChevronDown, ChevronUp, Trash } from "../../icons";
+import Labelled from "../../Labelled";
+import Row from "../../Row";
+import AddButton from "./AddButton";
+import entriesOf from "./entriesOf";
+import Fault from "./Fault";
+
+/** A list of entries with several fields each, of which one is open at a time. */
+export default function FoldingList({
+  field,
+  noun,
+  most,
+  blank,
+  describe,
+  renderEntry,
+  beforeRemove = (entry, remove) => remove(),
+  ...labelling
+}) {
+  const { add, entries } = entriesOf(field);
+  const [open, setOpen] = useState(
+    entries.find((entry) => entry.field.fault)?.number,
+  );
+  const confirmRemove = (entry, remove) =>
+    beforeRemove(entry, () => {
+      setOpen(null);
+      remove();
+    });
+  return (
+    <Labelled error={field.error} {...labelling}>
+      <View className="gap-2">
+        {entries.map(({ field: entry, number, remove }) => (
+          <Card flush key={number}>
+            <Row
+              {...describe(entry.value)}
+              aria-expanded={open === number}
+              trailing={
+                <Icon icon={open === number ? ChevronUp : ChevronDown} />
+              }
+              onPress={() => setOpen(open === number ? null : number)}
+            >
+              {(open === number ? entry.error : entry.fault) && (
+                <Fault reason={entry.error ?? entry.fault} />
+              )}
+            </Row>
+            {open === number && (
+              <View className="gap-4 border-t border-divider p-4">
+                {renderEntry(entry)}
+                <Button
+                  variant="danger"
+                  icon={Trash}
+                  title={`Delete this ${noun}`}
+                  onPress={() => confirmRemove(entry.value, remove)}
+                />
+              </View>
+            )}
+          </Card>
+        ))}
+        <AddButton
+          title={`Add a ${noun}`}
+          count={entries.length}
+          most={most}
+          onPress={() => {
+            setOpen(entries.length + 1);
+            add(blank());
+          }}
+        />
+      </View>
+    </Labelled>
+  );
+}
