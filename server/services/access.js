@@ -1,6 +1,7 @@
 import { isOffice } from "../../rules/roles.js";
 import { refusal } from "../errors.js";
 import { findActiveMembership } from "../queries/memberships.js";
+import { lockUser } from "../queries/users.js";
 import { nextRevision } from "../queries/workspaces.js";
 
 const ALLOWS = {
@@ -12,6 +13,13 @@ const ALLOWS = {
 export function requireAccess(membership, access) {
   if (!membership) throw refusal("no_workspace");
   if (!ALLOWS[access](membership.role)) throw refusal("forbidden");
+}
+
+/** Locks the caller's row, unless a purge took it while they waited. */
+export async function lockCaller(trx, userId) {
+  const user = await lockUser(trx, userId);
+  if (user.purgedAt) throw refusal("session_expired");
+  return user;
 }
 
 /**

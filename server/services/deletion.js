@@ -1,7 +1,8 @@
 import { refusal } from "../errors.js";
 import { findActiveMembership, listMembers } from "../queries/memberships.js";
-import { lockUser, updateUser } from "../queries/users.js";
+import { updateUser } from "../queries/users.js";
 import { nextRevision } from "../queries/workspaces.js";
+import { lockCaller } from "./access.js";
 import { dismiss, passOwnership } from "./members.js";
 import { describeAccount } from "./profile.js";
 import { hashOf, newSecret } from "./secrets.js";
@@ -49,7 +50,7 @@ async function stepDown(trx, { userId, workspaceId, choice, now }) {
 export async function requestDeletion(context, { userId }, choice) {
   const now = context.now();
   await context.db.transaction().execute(async (trx) => {
-    const user = await lockUser(trx, userId);
+    const user = await lockCaller(trx, userId);
     const { workspaceId } = (await findActiveMembership(trx, userId)) ?? {};
     if (workspaceId) await stepDown(trx, { userId, workspaceId, choice, now });
     await updateUser(trx, userId, {

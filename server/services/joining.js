@@ -8,8 +8,8 @@ import {
   uncountTry,
 } from "../queries/invites.js";
 import { listMembershipsOf } from "../queries/memberships.js";
-import { lockUser } from "../queries/users.js";
 import { findWorkspace, nextRevision } from "../queries/workspaces.js";
+import { lockCaller } from "./access.js";
 import { describePlace } from "./profile.js";
 import { hashOf } from "./secrets.js";
 import { admit } from "./workspaces.js";
@@ -76,7 +76,7 @@ export const joinWorkspace = (context, { userId }, { code, address }) =>
       const now = context.now();
       const invite = await requireInvite(trx, code);
       const { workspaceId, role, code: inviteCode } = invite;
-      await lockUser(trx, userId);
+      await lockCaller(trx, userId);
       const rev = await nextRevision(trx, workspaceId);
 
       const standing = await checkInvite(trx, { invite, userId, now });

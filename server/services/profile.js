@@ -5,6 +5,7 @@ import {
 } from "../queries/memberships.js";
 import { findUser, updateUser } from "../queries/users.js";
 import { findWorkspace, nextRevision } from "../queries/workspaces.js";
+import { lockCaller } from "./access.js";
 
 export async function describePlace(db, userId) {
   const membership = await findActiveMembership(db, userId);
@@ -18,18 +19,15 @@ export const describeAccount = async ({ db }, { userId }) => ({
   ...(await describePlace(db, userId)),
 });
 
-/** Phones learn a member's name from the membership, so that is stamped too. */
-export async function saveName(trx, userId, displayName) {
-  await updateUser(trx, userId, { displayName });
-  for (const { id, workspaceId } of await listMembershipsOf(trx, userId)) {
-    const rev = await nextRevision(trx, workspaceId);
-    await updateMembership(trx, id, { rev });
-  }
-}
-
-export async function rename(context, caller, { displayName }) {
-  await context.db
-    .transaction()
-    .execute((trx) => saveName(trx, caller.userId, displayName));
-  return describeAccount(context, caller);
+export async function rename(context, { userId }, { displayName }) {
+  await context.db.transaction().execute(async (trx) => {
+    await lockCaller(trx, userId);
+    await updateUser(trx, userId, { displayName });
+    // Phones learn a member's name from the membership.
+    for (const { id, workspaceId } of await listMembershipsOf(trx, userId)) {
+      const rev = await nextRevision(trx, workspaceId);
+      await updateMembership(trx, id, { rev });
+    }
+  });
+  return describeAccount(context, { userId });
 }

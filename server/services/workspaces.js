@@ -6,13 +6,13 @@ import {
   endMemberships,
   findActiveMembership,
 } from "../queries/memberships.js";
-import { lockUser, updateUser } from "../queries/users.js";
+import { updateUser } from "../queries/users.js";
 import {
   insertWorkspace,
   nextRevision,
   updateWorkspace,
 } from "../queries/workspaces.js";
-import { changeWorkspace } from "./access.js";
+import { changeWorkspace, lockCaller } from "./access.js";
 import { describePlace } from "./profile.js";
 import { installStarters } from "./templates.js";
 
@@ -32,7 +32,7 @@ export const createWorkspace = (
   { id: workspaceId = randomUUID(), name, trades },
 ) =>
   db.transaction().execute(async (trx) => {
-    await lockUser(trx, userId);
+    await lockCaller(trx, userId);
     const current = await findActiveMembership(trx, userId);
     const isRepeat =
       current?.workspaceId === workspaceId && current.role === "owner";

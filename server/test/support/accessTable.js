@@ -107,10 +107,7 @@ export const ROUTES = {
     OFFICE,
     ({ job }) => [`/templates/${job.templateId}`, FIVE_STEPS],
   ],
-  "GET /sites/:siteId/log": [
-    OFFICE,
-    ({ job }) => [`/sites/${job.siteId}/log?from=${job.date}&to=${job.date}`],
-  ],
+  "GET /sites/:siteId/log": [OFFICE, ({ job }) => [`/sites/${job.siteId}/log`]],
   "GET /exports/readings.csv": [
     ANY_OFFICE,
     ({ job }) => [`/exports/readings.csv?from=${job.date}&to=${job.date}`],
