@@ -32,7 +32,7 @@ async function transition(operation, input) {
   const visit = await run(operation, input);
   // Opening a visit again, perhaps miles away, must not stamp its start.
   if (visit[`${visit.status}At`] >= asked) {
-    stampPosition(visit).catch(() => log.warn("position_not_saved", visit.id));
+    stampPosition(visit).catch(() => log.warn("position.failed", visit.id));
   }
   return visit;
 }

@@ -40,7 +40,7 @@ function useResumeAfterKill(navigation) {
   useEffect(() => {
     findInterruptedVisit().then(
       (visitId) => visitId && navigation.navigate("Checklist", { visitId }),
-      () => log.warn("visit_not_resumed"),
+      () => log.warn("resume.failed"),
     );
   }, [navigation]);
 }

@@ -33,7 +33,7 @@ export default function Runner({
       <StepCounter
         {...{ item, stepsBefore, total }}
         fallback={title}
-        onPress={() => actions.leave(() => setSheet("overview"))}
+        onPress={() => actions.settle(() => setSheet("overview"))}
       />
     ),
     right: <SavedPill saved={saved} practice={practice} />,

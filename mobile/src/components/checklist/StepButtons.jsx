@@ -15,7 +15,14 @@ function middleButton(item, actions, onCantDo) {
   return null;
 }
 
-export default function StepButtons({ item, isFirst, actions, onCantDo }) {
+/** Next always works, but stands out only when the step `isReady` to be left. */
+export default function StepButtons({
+  item,
+  isFirst,
+  isReady,
+  actions,
+  onCantDo,
+}) {
   const middle = middleButton(item, actions, onCantDo);
   return (
     <View className="flex-row gap-2">
@@ -31,7 +38,9 @@ export default function StepButtons({ item, isFirst, actions, onCantDo }) {
       {middle && <Button tall guarded variant="quiet" {...middle} />}
       <Button
         guarded
+        tall
         title="Next"
+        variant={isReady ? "main" : "quiet"}
         iconAfter={middle ? undefined : ArrowRight}
         className={middle ? "flex-1" : "flex-[2]"}
         onPress={actions.next}

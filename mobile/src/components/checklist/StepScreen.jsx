@@ -33,7 +33,8 @@ export default function StepScreen({ run, header, onCantDo }) {
 
   const step = (
     <Step
-      {...{ item, draft, actions }}
+      {...{ draft, actions }}
+      item={{ ...item, value: failure?.value ?? item.value }}
       error={run.doubt?.error}
       failure={failure}
       partCount={run.partCount}
@@ -43,10 +44,11 @@ export default function StepScreen({ run, header, onCantDo }) {
   const footer = (
     <>
       {failure && (
-        <SaveFailure message={failure.message} onRetry={actions.retry} />
+        <SaveFailure message={failure.message} onRetry={actions.settle} />
       )}
       <StepButtons
         {...{ item, actions, onCantDo }}
+        isReady={item.done || !item.step.required || Boolean(draft)}
         isFirst={run.stepsBefore === 0}
       />
     </>

@@ -12,7 +12,7 @@ export default function StoredPicture({
 }) {
   const [uri, setUri] = useState(null);
   useEffect(() => {
-    photoUri(photo).then(setUri, () => log.warn("photo_not_read", photo.id));
+    photoUri(photo).then(setUri, () => log.warn("photo.unread", photo.id));
   }, [photo, photoUri]);
   return (
     <View className={`overflow-hidden ${className}`}>

@@ -28,6 +28,8 @@ async function saveSmaller(shot) {
     // A decoded photo is tens of megabytes that the collector cannot see.
     image.release();
     context.release();
+    // In a browser the decoded photo has a copy of its own.
+    if (image.uri) discardPicture(image.uri);
   }
 }
 

@@ -1,5 +1,4 @@
-import { describeAnswer, evaluateChecklist, flagsOf } from "@rules";
-import { Mutex } from "async-mutex";
+import { evaluateChecklist } from "@rules";
 import { createStore } from "zustand";
 import { takePhoto } from "@/services/device/camera";
 import { feelSaved, feelWarning } from "@/services/device/haptics";
@@ -13,24 +12,10 @@ import {
   placeAfter,
   placeBefore,
   startingPlace,
-  stepsBefore,
 } from "./moves";
+import { coalesced, takingTurns } from "./turns";
+import { isAnswered, receiptFor, tappedValue, viewOf } from "./view";
 import { createWrites } from "./writes";
-
-const viewOf = (evaluation, place) => ({
-  evaluation,
-  place,
-  item: itemAt(evaluation, place),
-  partCount: evaluation.items.flatMap(({ parts }) => parts ?? []).length,
-  stepsBefore: stepsBefore(evaluation, place),
-});
-
-const receiptFor = (item) => ({
-  label: item.step.type === "parts" ? item.title : item.step.label,
-  answer:
-    item.value === null && !item.cantDo ? "Cleared" : describeAnswer(item),
-  flagged: flagsOf(item).length > 0,
-});
 
 /**
  * One checklist being worked, held in memory so that a tap reads nothing back.
@@ -39,9 +24,9 @@ const receiptFor = (item) => ({
  * saveProgress(progress) and photoUri(photo).
  */
 export function createRun({ record, progress, storage }) {
-  const opening = evaluateChecklist(record);
+  let evaluation = evaluateChecklist(record);
   const store = createStore(() => ({
-    ...viewOf(opening, startingPlace(opening, progress?.place)),
+    ...viewOf(evaluation, startingPlace(evaluation, progress?.place)),
     drafts: progress?.drafts ?? {},
     lastAnswers: record.lastAnswers ?? {},
     returnTo: null,
@@ -50,10 +35,9 @@ export function createRun({ record, progress, storage }) {
     doubt: null,
   }));
   const { getState: get, setState: set } = store;
+  const inTurn = takingTurns(() => get().place);
 
-  // A write's change reaches the screen together with the move that follows it,
-  // so that a tap costs one render.
-  let evaluation = opening;
+  // A write reaches the screen with the move that follows it, so a tap costs one render.
   const writes = createWrites(
     storage,
     () => record,
@@ -63,133 +47,105 @@ export function createRun({ record, progress, storage }) {
     },
   );
 
-  const progressLock = new Mutex();
-  let progressWaiting = false;
-  function keepProgress() {
-    if (progressWaiting) return;
-    progressWaiting = true;
-    progressLock
-      .runExclusive(() => {
-        progressWaiting = false;
-        const { place, drafts } = get();
-        return storage.saveProgress({ place, drafts });
-      })
-      .catch((error) => {
-        const { place, drafts, failure } = get();
-        if (drafts[place] && !failure)
-          set({ failure: { message: messageOf(error), retry: settle } });
-      });
-  }
+  const keepProgress = coalesced(async () => {
+    const { place, drafts } = get();
+    try {
+      await storage.saveProgress({ place, drafts });
+      if (get().failure?.ofDraft) set({ failure: null });
+    } catch (error) {
+      if (!drafts[get().place] || get().failure) return;
+      set({ failure: { message: messageOf(error), ofDraft: true } });
+    }
+  });
 
-  function show(place, state) {
-    set({ ...viewOf(evaluation, place), doubt: null, ...state });
+  function moveTo(place, state) {
+    const returnTo = place === get().returnTo ? null : get().returnTo;
+    set({ ...viewOf(evaluation, place), doubt: null, returnTo, ...state });
     keepProgress();
   }
-
-  const moveTo = (place, state) =>
-    show(place, {
-      returnTo: place === get().returnTo ? null : get().returnTo,
-      ...state,
-    });
 
   const onward = () => placeAfter(evaluation, get().place, get().returnTo);
 
   /** Runs a write for the open step and tells whether it committed. */
-  async function commit(write, { movesOn = false, keepsDraft = false } = {}) {
+  async function commit(write, { movesOn, keepsDraft, value } = {}) {
     const { item, place } = get();
     try {
       await write(item);
     } catch (error) {
-      log.error("answer_not_saved", error.name);
+      log.error("answer.failed", error.name);
       feelWarning();
-      const retry = () => commit(write, { movesOn, keepsDraft });
-      set({
-        ...viewOf(evaluation, place),
-        saved: null,
-        failure: { message: messageOf(error), retry },
-      });
+      const retry = () => commit(write, { keepsDraft, value });
+      const failure = { message: messageOf(error), retry, value };
+      set({ ...viewOf(evaluation, place), saved: null, failure });
       return false;
     }
     const saved = receiptFor(itemAt(evaluation, place));
     (saved.flagged ? feelWarning : feelSaved)();
     const drafts = { ...get().drafts };
     if (!keepsDraft) delete drafts[place];
-    const isFirst = item.value === null && !item.cantDo;
-    const next = movesOn && isFirst && !saved.flagged ? onward() : place;
-    moveTo(next, { saved, drafts, failure: null });
+    const goesOn = movesOn && !isAnswered(item) && !saved.flagged;
+    moveTo(goesOn ? onward() : place, { saved, drafts, failure: null });
     return true;
   }
 
-  /** Saves whatever is unsaved on the open step, and tells whether it may be left. */
-  async function settle(afterDoubt) {
+  /** Saves whatever is unsaved on the open step, and only then calls `then`. */
+  async function settle(then = () => {}) {
     const { item, drafts, failure } = get();
     const draft = item && settlesOnLeaving(item) && drafts[item.id];
-    if (!draft)
-      return failure && failure.retry !== settle ? failure.retry() : true;
-    const doubt = doubtAbout(item, draft);
-    if (!doubt) return commit(() => settleDraft(writes, item, draft));
-    set({ doubt: { ...doubt, then: afterDoubt } });
-    return false;
+    const doubt = draft && doubtAbout(item, draft);
+    if (doubt) return set({ doubt: { ...doubt, then } });
+    const save = draft
+      ? () => commit(() => settleDraft(writes, item, draft))
+      : failure?.retry;
+    if (!save || (await save())) then();
   }
 
-  // Taps wait their turn, so Next during a slow photo neither loses the photo
-  // nor is lost. One whose step has closed in the meantime is dropped.
-  const turns = new Mutex();
-  const inTurn =
-    (action) =>
-    (...args) => {
-      const { place } = get();
-      return turns.runExclusive(() =>
-        get().place === place ? action(...args) : false,
-      );
-    };
-
-  async function leave(then) {
-    const { place } = get();
-    const mayLeave = await settle(then);
-    if (mayLeave && get().place === place) then();
-    return mayLeave;
-  }
-
+  /** Null drops the draft, and with it any failure to save it. */
   function editDraft(change) {
-    const { place, drafts } = get();
+    const { place, drafts, saved, failure } = get();
     const draft = change ? { ...drafts[place], ...change } : undefined;
-    set({ drafts: { ...drafts, [place]: draft }, saved: null, doubt: null });
+    set({
+      drafts: { ...drafts, [place]: draft },
+      saved: saved?.id === place ? null : saved,
+      failure: change ? failure : null,
+      doubt: null,
+    });
     keepProgress();
   }
 
   const answer = (fields, options) =>
-    commit((item) => writes.saveAnswer(item, fields), options);
+    commit((item) => writes.saveAnswer(item, fields), {
+      ...options,
+      value: tappedValue(get().item, fields),
+    });
 
   const actions = {
     editDraft,
+    openSettings,
+    photoUri: storage.photoUri,
+    settle: inTurn(settle),
     answer: inTurn(answer),
     clear: inTurn(() => commit(writes.clearAnswer)),
-    retry: inTurn(() => get().failure?.retry()),
-
     cantDo: inTurn(async (cantDoReason) => {
       if (await answer({ cantDoReason })) moveTo(onward());
     }),
 
+    dismissDoubt: () => set({ doubt: null }),
     resolveDoubt: inTurn((value) => {
       const then = get().doubt?.then;
       editDraft({ text: String(value), confirmed: true });
-      return then ? leave(then) : settle();
+      return settle(then);
     }),
-    dismissDoubt: () => set({ doubt: null }),
 
     takePhoto: inTurn(async (camera) => {
       const picture = await takePhoto(camera);
-      return commit((item) => writes.addPhoto(item, picture));
+      await commit((item) => writes.addPhoto(item, picture));
     }),
     deletePhoto: inTurn((photo) => commit(() => writes.deletePhoto(photo))),
-    photoUri: storage.photoUri,
-    openSettings,
-
     keepInk: inTurn(async (strokes, draw) => {
-      const picture = await draw();
+      const picture = await draw().catch(() => log.warn("signature.failed"));
       const { place, drafts } = get();
-      if (drafts[place]?.strokes === strokes) editDraft({ picture });
+      if (picture && drafts[place]?.strokes === strokes) editDraft({ picture });
     }),
 
     addParts: inTurn((names) =>
@@ -199,24 +155,21 @@ export function createRun({ record, progress, storage }) {
       commit(() => writes.retirePart(part), { keepsDraft: true }),
     ),
 
-    leave: inTurn(leave),
-    settle: inTurn(() => settle()),
-    next: inTurn(() => leave(() => moveTo(onward()))),
+    next: inTurn(() => settle(() => moveTo(onward()))),
     back: inTurn(() =>
-      leave(() => {
+      settle(() => {
         const { place } = get();
-        show(placeBefore(evaluation, place) ?? place, { returnTo: null });
+        moveTo(placeBefore(evaluation, place) ?? place, { returnTo: null });
       }),
     ),
-
     /** A visit to a fact, or to a step from the summary, comes back afterwards. */
     open(place) {
       const from = get().place;
       const isDetour =
         from === SUMMARY || itemAt(evaluation, place)?.state === "remembered";
-      show(place, { returnTo: isDetour && from !== place ? from : null });
+      moveTo(place, { returnTo: isDetour && from !== place ? from : null });
     },
-    openSummary: () => show(SUMMARY, { returnTo: null }),
+    openSummary: () => moveTo(SUMMARY, { returnTo: null }),
   };
 
   set({ actions });

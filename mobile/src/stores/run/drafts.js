@@ -16,6 +16,7 @@ const SETTLE = {
       : writes.clearAnswer(item),
 
   async signature(writes, item, { name, strokes, picture }) {
+    if (strokes?.length > 0 && !picture) throw new Error("The ink has no PNG.");
     if (strokes) await writes.replacePhotos(item, picture);
     if (name === undefined) return;
     await (cleanText(name)

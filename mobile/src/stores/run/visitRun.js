@@ -46,7 +46,7 @@ async function openRun({ jobId, visitId }) {
 
 const markOnScreen = (visitId, value) =>
   run(database.saveDraft, { visitId, name: ON_SCREEN, value }).catch(() =>
-    log.warn("screen_not_noted", visitId),
+    log.warn("draft.failed", visitId),
   );
 
 /**

@@ -1,0 +1,28 @@
+import { Mutex } from "async-mutex";
+
+/**
+ * Makes taps wait their turn, so that Next during a slow photo neither loses the
+ * photo nor is lost. A tap whose step has closed in the meantime is dropped.
+ */
+export function takingTurns(getPlace) {
+  const queue = new Mutex();
+  return (action) =>
+    (...input) => {
+      const place = getPlace();
+      return queue.runExclusive(() => getPlace() === place && action(...input));
+    };
+}
+
+/** Runs `work` after each call, but only once for all the calls that came while it was busy. */
+export function coalesced(work) {
+  const queue = new Mutex();
+  let isWaiting = false;
+  return () => {
+    if (isWaiting) return;
+    isWaiting = true;
+    queue.runExclusive(() => {
+      isWaiting = false;
+      return work();
+    });
+  };
+}
