@@ -2,6 +2,7 @@
 import { createPrivateKey } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { isIPv4 } from "node:net";
+import { createSecureContext } from "node:tls";
 import { z } from "zod";
 import { describeIssues } from "../rules/fields.js";
 import { StartupError } from "./errors.js";
@@ -97,6 +98,11 @@ function* problemsOf(env) {
   }
   if ((env.GOOGLE_CLIENT_ID || env.APPLE_CLIENT_ID) && !env.PUBLIC_URL) {
     yield "Sign-in needs PUBLIC_URL, the address that providers return to.";
+  }
+  try {
+    createSecureContext({ cert: env.TLS_CERT_FILE, key: env.TLS_KEY_FILE });
+  } catch (error) {
+    yield `TLS_CERT_FILE and TLS_KEY_FILE are not a PEM certificate and its key (${error.code}).`;
   }
   if (!isLoopback(env.HOST) && !env.TLS_CERT_FILE && !env.TLS_PROXY) {
     yield `HOST ${env.HOST} would carry customers' data unencrypted. Set TLS_CERT_FILE and TLS_KEY_FILE, or set TLS_PROXY to the address of the proxy that serves https.`;

@@ -3,6 +3,7 @@ import { generateKeyPairSync } from "node:crypto";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
+import { fileURLToPath } from "node:url";
 import { openStorage } from "../commands/storage.js";
 import { createLocalProvider } from "../demo/localProvider.js";
 import { requestDeletion } from "../services/deletion.js";
@@ -74,6 +75,7 @@ test("the server purges by itself, and leaves nothing in its files", async (t) =
 });
 
 test("a bad setting is named before anything starts", () => {
+  const notPem = fileURLToPath(import.meta.url);
   const google = { GOOGLE_CLIENT_ID: "id", GOOGLE_CLIENT_SECRET: "secret" };
   for (const [environment, message] of [
     [{ PORT: "http" }, /^PORT: /],
@@ -81,6 +83,7 @@ test("a bad setting is named before anything starts", () => {
     [{ HOST: "127.0.0.1.example.com" }, /unencrypted/],
     [{ HOST: "0.0.0.0", TLS_PROXY: "true" }, /^TLS_PROXY.*IP address/],
     [{ TLS_CERT_FILE: "/nowhere.pem" }, /^TLS_CERT_FILE: .*ENOENT/],
+    [{ TLS_CERT_FILE: notPem, TLS_KEY_FILE: notPem }, /not a PEM certificate/],
     [{ DATABASE_URL: "mysql://db/app" }, /^DATABASE_URL: /],
     [{ PUBLIC_URL: "http://crew.invalid" }, /^PUBLIC_URL: .*https/],
     [{ PUBLIC_URL: "crew.invalid" }, /^PUBLIC_URL: /],
