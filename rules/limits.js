@@ -4,6 +4,7 @@ export const LIMITS = {
   nameLength: 80,
   labelLength: 200,
   addressLength: 300,
+  addressFileLineLength: 100_000,
   noteLength: 5000,
   skipReasonMinLength: 3,
   skipReasonLength: 200,

@@ -8,6 +8,7 @@ import { rateLimits } from "./plugins/rateLimits.js";
 import { refusals, sendRefusal } from "./plugins/refusals.js";
 import { authRoutes } from "./routes/auth.js";
 import { deletionPages } from "./routes/deletionPages.js";
+import { geocodeRoutes } from "./routes/geocode.js";
 import { healthRoutes } from "./routes/health.js";
 import { meRoutes } from "./routes/me.js";
 import { memberRoutes } from "./routes/members.js";
@@ -32,6 +33,7 @@ const ROUTES = [
   syncRoutes,
   photoRoutes,
   recordRoutes,
+  geocodeRoutes,
 ];
 
 /**

@@ -49,6 +49,19 @@ Settings, from the environment (docs/server.md has them all):
   )
   .action(run("serve"));
 
+program
+  .command("import-addresses")
+  .description("fill the address table that gives sites their pins")
+  .argument("<file>", "OpenAddresses CSV or line-delimited GeoJSON, or its .gz")
+  .option("--replace", "drop the addresses that were imported before")
+  .addHelpText(
+    "after",
+    `
+It uses the server's DATA_DIR or DATABASE_URL, and can run while the server
+does. Importing a file again adds nothing. See docs/geocoding.md.`,
+  )
+  .action(run("importAddresses"));
+
 try {
   await program.parseAsync();
 } catch (error) {

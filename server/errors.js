@@ -29,6 +29,9 @@ const CATALOGUE = {
   photo_unknown: [404, "The server does not have this photo."],
   photo_deleted: [410, "This photo has been deleted."],
   photo_unreadable: [400, "The bytes are not the JPEG or PNG that they claim."],
+
+  address_not_found: [404, "No single house matches this address."],
+  no_address_table: [404, "This server has no address table yet."],
 };
 
 export class Refusal extends Error {

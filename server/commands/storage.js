@@ -12,7 +12,8 @@ const WRONG_KIND = {
 export const databaseFile = ({ dataDir }) =>
   join(dataDir, "field-service.sqlite");
 
-async function open(settings) {
+/** For public data, which suits a demo and a real server alike. */
+export async function openAnyStorage(settings) {
   const { databaseUrl: url, dataDir } = settings;
   try {
     if (!url) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -26,7 +27,7 @@ async function open(settings) {
 
 /** Opens the database that the settings name, if it is of their kind. */
 export async function openStorage(settings) {
-  const db = await open(settings);
+  const db = await openAnyStorage(settings);
   if ((await stampDatabase(db, settings.kind)) === settings.kind) return db;
   await db.destroy();
   throw new StartupError(WRONG_KIND[settings.kind]);

@@ -3,6 +3,8 @@ import { randomUUID } from "node:crypto";
 import { after, before, test } from "node:test";
 import fastifyPlugin from "fastify-plugin";
 import { PAYLOADS, visitId } from "../../rules/index.js";
+import { sampleAddresses } from "../demo/sample/addresses.js";
+import { addAddresses } from "../services/geocoding/addAddresses.js";
 import {
   JPEG,
   OUTBOX_ITEMS,
@@ -71,6 +73,7 @@ before(async () => {
     guards: [collectRoutes],
     settings: { iosAppId: "TEAM.app", androidApp: { packageName: "app" } },
   });
+  await addAddresses(server.db, sampleAddresses());
   shared = await companyWithEveryone();
 });
 after(() => server.close());

@@ -6,6 +6,7 @@ import {
   siteSchema,
 } from "../../../rules/index.js";
 import { hasHeldSite } from "../../queries/holders.js";
+import { findPin } from "../geocoding/index.js";
 import { invalid, parseOrReject, Rejected } from "./verdicts.js";
 
 /** The stored row with the changed fields, or a new row if the item has them all. */
@@ -49,7 +50,9 @@ export async function applySite(push, item) {
     "customerId",
   );
   const stored = await rows.find("sites", site.id);
-  rows.put("sites", { ...site, updatedAt: now });
+  const needsPin = item.payload.address && site.lat == null;
+  const pin = needsPin ? await findPin(rows.trx, site.address) : null;
+  rows.put("sites", { ...site, ...pin, updatedAt: now });
   // Workers with a job at the site have not been sent its new customer.
   if (stored && stored.customerId !== customer.id) {
     rows.resend("customers", customer);

@@ -102,6 +102,7 @@ export const ROUTES = {
     ["removed", "colleague", ...JOB_HOLDERS],
     ({ workspace }) => ["/sync/push", { workspaceId: workspace.id, items: [] }],
   ],
+  "POST /geocode": [ANY_OFFICE, () => ["/geocode", { address: "9 Quail Run" }]],
   "GET /jobs/:id": [OFFICE, ({ job }) => [`/jobs/${job.id}`]],
   "PUT /templates/:id": [
     OFFICE,

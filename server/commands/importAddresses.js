@@ -1,0 +1,58 @@
+import { StartupError } from "../errors.js";
+import { addAddresses } from "../services/geocoding/addAddresses.js";
+import { readAddressFile } from "../services/geocoding/addressFile.js";
+import { pinWaitingSites } from "../services/geocoding/index.js";
+import { readSettings } from "../settings.js";
+import { openAnyStorage } from "./storage.js";
+
+const PROGRESS_EVERY = 50_000;
+
+const figure = (number) => number.toLocaleString("en-US");
+
+function showProgress({ read }) {
+  if (read % PROGRESS_EVERY === 0) console.error(`${figure(read)} rows read`);
+}
+
+function report({ read, added, incomplete, placeless }, pinned) {
+  const lines = [
+    ["Rows read", read, "always"],
+    ["Addresses added", added, "always"],
+    ["Already in the table", read - added - incomplete],
+    ["Left out, with no number, street or position", incomplete],
+    ["With no town or postcode, so found only by street", placeless],
+    ["Sites that got a pin", pinned],
+  ];
+  for (const [label, count, always] of lines) {
+    if (count > 0 || always) console.log(`${label}: ${figure(count)}`);
+  }
+}
+
+function explain(error, file) {
+  if (error instanceof StartupError) {
+    return new StartupError(
+      `${file}: ${error.message}\nMend the file and import it again. No address is added twice.`,
+    );
+  }
+  const unreadable = error.path === file || /^(EISDIR|Z_)/.test(error.code);
+  return unreadable
+    ? new StartupError(`Cannot read ${file}: ${error.message}`)
+    : error;
+}
+
+export async function importAddresses(file, { replace }) {
+  const db = await openAnyStorage(readSettings(process.env));
+  try {
+    const counts = await addAddresses(db, readAddressFile(file), {
+      replace,
+      onProgress: showProgress,
+    }).catch((error) => Promise.reject(explain(error, file)));
+    if (counts.read === counts.incomplete) {
+      throw new StartupError(
+        `${file} has no row with a number, a street and a position.`,
+      );
+    }
+    report(counts, await pinWaitingSites({ db, now: () => new Date() }));
+  } finally {
+    await db.destroy();
+  }
+}
