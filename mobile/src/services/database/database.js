@@ -47,6 +47,8 @@ async function prepare(connection) {
   try {
     await connection.query("PRAGMA synchronous = FULL");
     await connection.query("PRAGMA cache_size = -16000");
+    // Temporary files are not encrypted.
+    await connection.query("PRAGMA temp_store = MEMORY");
     await migrate(connection);
   } catch (error) {
     await connection.close();

@@ -38,14 +38,15 @@ async function dropUnusedRecords(tx) {
     "sites",
     `WHERE ${mayGo} AND NOT ${isUsedAs("siteId", "sites.id")}`,
   );
-  await tx.remove("siteParts", `WHERE siteId IN ${LIST}`, [siteIds]);
-  await tx.remove("siteMemories", `WHERE id IN ${LIST}`, [siteIds]);
   await tx.remove(
     "customers",
     `WHERE ${mayGo}
      AND NOT EXISTS (SELECT 1 FROM sites WHERE customerId = customers.id)`,
   );
+  // The server sends these to the office only once, even for a deleted site.
   if (isOffice(tx.role)) return;
+  await tx.remove("siteParts", `WHERE siteId IN ${LIST}`, [siteIds]);
+  await tx.remove("siteMemories", `WHERE id IN ${LIST}`, [siteIds]);
   await tx.remove(
     "templates",
     `WHERE NOT ${isUsedAs("templateVersionId", "templates.id")}`,

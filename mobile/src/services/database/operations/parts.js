@@ -47,6 +47,7 @@ async function createPart(tx, fields, siblings) {
 export async function addPart(tx, { visitId, ...input }) {
   const { siteId } = visitId ? await openVisit(tx, visitId) : input;
   const fields = parseOrRefuse(sitePartSchema, { ...input, siteId });
+  await getOrRefuse(tx, "sites", siteId);
   const siblings = await partsAt(tx, siteId);
   const part =
     siblings.filter(({ retiredAt }) => !retiredAt).find(isNamesake(fields)) ??

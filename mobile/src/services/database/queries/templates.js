@@ -13,6 +13,6 @@ export const listTemplates = (tx, { archived = false } = {}) =>
                ${NEWEST_FIRST} LIMIT 1)
        FROM (SELECT DISTINCT templateId FROM templates) AS each)
      AND coalesce(data ->> 'archived', 0) = ?
-     ORDER BY data ->> 'name' COLLATE NOCASE`,
+     ORDER BY data ->> 'name' COLLATE NOCASE, templateId`,
     [Number(archived)],
   );
