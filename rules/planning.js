@@ -1,6 +1,14 @@
 // How the office lays out routes: the days in view, order, and copies.
-import { addDays, format, parseISO, startOfISOWeek } from "date-fns";
+import {
+  addDays,
+  differenceInCalendarDays,
+  format,
+  parseISO,
+  startOfISOWeek,
+} from "date-fns";
+import { z } from "zod";
 import { jobSchema } from "./changes.js";
+import { day, uuid } from "./fields.js";
 import { derivedId } from "./ids.js";
 
 const DAYS_IN_VIEW = {
@@ -10,17 +18,17 @@ const DAYS_IN_VIEW = {
 
 const asDay = (date) => format(date, "yyyy-MM-dd");
 
-export const dayAfter = (day, days) => asDay(addDays(parseISO(day), days));
+export const dayAfter = (date, days) => asDay(addDays(parseISO(date), days));
 
 /** The days whose jobs a phone holds, on a given day. */
-export function windowAround(day, office) {
+export function windowAround(today, office) {
   const { back, ahead } = DAYS_IN_VIEW[office ? "office" : "worker"];
-  return { from: dayAfter(day, -back), to: dayAfter(day, ahead) };
+  return { from: dayAfter(today, -back), to: dayAfter(today, ahead) };
 }
 
 /** Monday to Sunday. */
-export function weekOf(day) {
-  const from = asDay(startOfISOWeek(parseISO(day)));
+export function weekOf(date) {
+  const from = asDay(startOfISOWeek(parseISO(date)));
   return { from, to: dayAfter(from, 6) };
 }
 
@@ -32,17 +40,41 @@ export function planningDayProblem(date, today) {
   return date > to ? `Choose a day in the next ${ahead} days` : null;
 }
 
-/** `heldDate` is the date that the job has already, which may always stay. */
-export const jobFormSchema = ({ today, heldDate }) =>
-  jobSchema.superRefine(({ date, windowStart, windowEnd }, context) => {
-    const complain = (field, message) =>
-      context.addIssue({ code: "custom", path: [field], message });
-    const problem = date !== heldDate && planningDayProblem(date, today);
-    if (problem) complain("date", problem);
-    if (windowStart && windowEnd && windowEnd <= windowStart) {
-      complain("windowEnd", "The window must end after it starts");
+// The checklist's version and the route's numbering follow from what is chosen.
+const chosenJob = jobSchema
+  .pick({ date: true, windowStart: true, windowEnd: true })
+  .extend({
+    siteId: z.guid("Choose a site"),
+    templateId: z.guid("Choose a checklist"),
+    assigneeId: z.guid("Choose a worker"),
+  });
+
+/** `faultsOf(values)` answers a message, or nothing, for each field. */
+const refined = (schema, faultsOf) =>
+  schema.superRefine((values, context) => {
+    for (const [field, message] of Object.entries(faultsOf(values))) {
+      if (message) context.addIssue({ code: "custom", path: [field], message });
     }
   });
+
+/** `heldDate` is the date that the job has already, which may always stay. */
+export const jobFormSchema = ({ today, heldDate }) =>
+  refined(chosenJob, ({ date, windowStart, windowEnd }) => ({
+    date: date !== heldDate && planningDayProblem(date, today),
+    windowEnd:
+      windowStart &&
+      windowEnd &&
+      windowEnd <= windowStart &&
+      "The window must end after it starts",
+  }));
+
+const move = z.object({ assigneeId: uuid.nullable(), date: day.nullable() });
+
+export const moveFormSchema = ({ today }) =>
+  refined(move, ({ assigneeId, date }) => ({
+    assigneeId: !assigneeId && !date && "Choose a worker, a day or both",
+    date: date && planningDayProblem(date, today),
+  }));
 
 /** The `{id, routeOrder}` changes that put `job` at `place` (from 0) in `route`. */
 export function placeInRoute(route, job, place) {
@@ -51,6 +83,26 @@ export function placeInRoute(route, job, place) {
   return placed.flatMap(({ id, routeOrder }, at) =>
     routeOrder === at + 1 ? [] : { id, routeOrder: at + 1 },
   );
+}
+
+/**
+ * The days `from` and `to` that a copy of `date`'s "day" or "week" reads, and the
+ * `days` that it moves them by to reach `target`.
+ */
+export function copyRange({ span, date, target, today }) {
+  const spanOf = (one) =>
+    span === "week" ? weekOf(one) : { from: one, to: one };
+  const [source, landing] = [date, target].map(spanOf);
+  const days = differenceInCalendarDays(
+    parseISO(landing.from),
+    parseISO(source.from),
+  );
+  const problem =
+    (days <= 0 && `Choose a later ${span}`) ||
+    (planningDayProblem(source.from, today) &&
+      `This phone no longer holds all of that ${span}. Copy a later one`) ||
+    planningDayProblem(landing.from, today);
+  return { ...source, days, problem };
 }
 
 /** Every phone that copies a job by the same number of days makes the same job. */

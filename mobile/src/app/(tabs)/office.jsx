@@ -11,6 +11,7 @@ import Row from "@/components/Row";
 import RowGroup from "@/components/RowGroup";
 import Screen from "@/components/Screen";
 import { useAttentionCount } from "@/stores/review";
+import NextSetupStep from "../office/nextSetupStep";
 
 function describeWaiting(count) {
   if (count === 0) return "Nothing to review";
@@ -29,6 +30,7 @@ export default function OfficeScreen({ navigation }) {
   );
   return (
     <Screen title="Office">
+      <NextSetupStep />
       <RowGroup title="Jobs">
         {link("Attention", Flag, "Needs attention", {
           tone: waiting > 0 ? "amber" : "neutral",

@@ -40,10 +40,11 @@ function changedVisit(visit, change) {
 function job(item, { userId, workspaceId }) {
   const { entityId: id, op, payload } = item;
   const blank = { id, workspaceId, run: 1, ...UNWORKED };
-  const onJob = (row) =>
-    op === "delete"
-      ? deleted(row, item)
-      : applyJobChange(row ?? blank, payload);
+  function onJob(row) {
+    if (op === "delete") return deleted(row, item);
+    if (row && payload.insertOnly) return row;
+    return applyJobChange(row ?? blank, payload);
+  }
   const effects = [{ table: "jobs", id, apply: onJob }];
   if (isVisitChange(payload)) {
     effects.push({

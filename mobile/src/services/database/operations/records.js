@@ -6,6 +6,7 @@ import {
   isFinished,
   isOffice,
   jobSchema,
+  pickFields,
   siteSchema,
 } from "../../../../../rules/index.js";
 import { record } from "../outbox.js";
@@ -17,7 +18,13 @@ const CUSTOMER = {
   table: "customers",
   schema: customerSchema,
 };
-const SITE = { entity: "site", table: "sites", schema: siteSchema };
+// The server may hold a pin that this phone has not seen, for the old address.
+const SITE = {
+  entity: "site",
+  table: "sites",
+  schema: siteSchema,
+  sentWith: ({ address }) => (address ? ["lat", "lng"] : []),
+};
 const JOB = { entity: "job", table: "jobs", schema: jobSchema };
 
 const changesTo = (row, fields) =>
@@ -27,12 +34,13 @@ const changesTo = (row, fields) =>
     ),
   );
 
-async function save(tx, { entity, table, schema }, input) {
+async function save(tx, { entity, table, schema, sentWith }, input) {
   const id = input.id ?? tx.newId();
   const row = await tx.get(table, id);
   const fields = parseOrRefuse(row ? schema.partial() : schema, input);
   const payload = changesTo(row ?? {}, fields);
   if (Object.keys(payload).length === 0) return row;
+  Object.assign(payload, pickFields(fields, sentWith?.(payload) ?? []));
   await record(tx, { entity, entityId: id, payload });
   return tx.get(table, id);
 }
@@ -56,7 +64,7 @@ export async function deleteCustomer(tx, { id }) {
   );
 }
 
-async function endOfRoute(tx, { assigneeId, date }) {
+export async function endOfRoute(tx, { assigneeId, date }) {
   const [{ last }] = await tx.sql(
     `SELECT max(routeOrder) AS last FROM jobs
      WHERE assigneeId = ? AND date = ? AND NOT hidden`,
@@ -65,7 +73,7 @@ async function endOfRoute(tx, { assigneeId, date }) {
   return (last ?? 0) + 1;
 }
 
-async function newestVersionOf(tx, templateId) {
+export async function newestVersionOf(tx, templateId) {
   const template = await currentTemplate(tx, { templateId });
   if (!template) throw notOnPhone("templates");
   return {

@@ -67,7 +67,7 @@ export async function nextJob(tx, { date }) {
   return stopOf(tx, job);
 }
 
-async function stopsWhere(tx, condition, params) {
+export async function stopsWhere(tx, condition, params) {
   const clause = `WHERE ${condition} AND NOT hidden ORDER BY ${IN_ROUTE_ORDER}`;
   return stopsOf(tx, await tx.list("jobs", clause, params));
 }

@@ -1,0 +1,76 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState } from "react";
+import { windowWords } from "@/utils/dates";
+import Button from "../Button";
+import EmptyState from "../EmptyState";
+import { TriangleAlert } from "../icons";
+import JobStatus from "../JobStatus";
+import Row from "../Row";
+import RowGroup from "../RowGroup";
+import BoardHeading from "./BoardHeading";
+import { boardRows } from "./boardRows";
+
+function Stop({ stop, number, origin, onPress }) {
+  const { job, site, customer, templateName } = stop;
+  const window = (job.windowStart || job.windowEnd) && windowWords(job);
+  const lines = [origin, site?.address, templateName, window];
+  return (
+    <RowGroup className="pb-2">
+      <Row
+        {...(origin
+          ? { icon: TriangleAlert, tone: "amber" }
+          : { badge: number })}
+        title={customer?.name}
+        subtitle={lines.filter(Boolean).join("\n")}
+        onPress={onPress}
+      >
+        <JobStatus status={job.status} />
+      </Row>
+    </RowGroup>
+  );
+}
+
+/** `onMove` gets a group's open job ids, and `onReorder` the member whose route it is. */
+export default function BoardList({ board, onOpen, onMove, onReorder }) {
+  const [unfolded, setUnfolded] = useState([]);
+  const rows = useMemo(() => boardRows(board, unfolded), [board, unfolded]);
+  const draw = {
+    heading: ({ title, detail, jobIds, reorders }) => (
+      <BoardHeading
+        {...{ title, detail }}
+        onMove={jobIds.length > 0 && (() => onMove(jobIds))}
+        onReorder={reorders && (() => onReorder(reorders))}
+      />
+    ),
+    stop: ({ stop, number, origin }) => (
+      <Stop {...{ stop, number, origin }} onPress={() => onOpen(stop.job)} />
+    ),
+    more: ({ group, title, detail }) => (
+      <Button
+        variant="quiet"
+        className="pb-2"
+        title={`Show all ${detail}`}
+        label={`Show all ${detail}: ${title}`}
+        onPress={() => setUnfolded([...unfolded, group])}
+      />
+    ),
+  };
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={({ item }) => draw[item.type](item)}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
+      ListFooterComponent={
+        board.routes.length === 0 ? (
+          <EmptyState
+            title="No jobs on this day"
+            message="Add one, or go to a planned day and copy it forward."
+          />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useState } from "react";
+import {
+  customerWithSites,
+  saveCustomer as saveCustomerRow,
+  saveSite as saveSiteRow,
+  searchCustomers,
+} from "@/services/database";
+import {
+  deleteCustomerWithJobs,
+  deleteSiteWithJobs,
+  saveCustomerWithSite,
+} from "@/services/database/operations/customers";
+import {
+  scheduledJobsAt,
+  siteById,
+} from "@/services/database/queries/planning";
+import { run, useLiveQuery } from "./data";
+
+const FIRST_PAGE = 30;
+
+/** `{text, setText, customers, loading, error, hasMore, showMore}` */
+export function useCustomerSearch() {
+  const [input, setInput] = useState({ text: "", limit: FIRST_PAGE });
+  const { data, ...status } = useLiveQuery(searchCustomers, input, {
+    keepPrevious: true,
+  });
+  const hasMore = data?.length >= input.limit;
+  return {
+    text: input.text,
+    setText: (text) => setInput({ text, limit: FIRST_PAGE }),
+    customers: data,
+    ...status,
+    hasMore,
+    // Doubling keeps a long scroll's cost in step with its length.
+    showMore: () => hasMore && setInput({ ...input, limit: input.limit * 2 }),
+  };
+}
+
+export const useCustomer = (customerId) =>
+  useLiveQuery(customerWithSites, { customerId });
+
+export const useSite = (siteId) => useLiveQuery(siteById, { siteId });
+
+/** `owner` is `{siteId}` or `{customerId}`. */
+export const useScheduledJobCount = (owner) =>
+  useLiveQuery(scheduledJobsAt, owner).data?.length ?? 0;
+
+export const addCustomer = (input) => run(saveCustomerWithSite, input);
+export const saveCustomer = (fields) => run(saveCustomerRow, fields);
+export const saveSite = (fields) => run(saveSiteRow, fields);
+export const deleteCustomer = (id) => run(deleteCustomerWithJobs, { id });
+export const deleteSite = (id) => run(deleteSiteWithJobs, { id });

@@ -1,0 +1,3 @@
+/** "1 stop", "3 stops" */
+export const counted = (count, noun) =>
+  `${count} ${noun}${count === 1 ? "" : "s"}`;
