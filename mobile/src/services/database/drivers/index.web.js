@@ -64,6 +64,8 @@ export const driver = {
     const query = (sql, params = []) => rowsOf(sqlite, database, sql, params);
     await query(`PRAGMA key = 'raw:${key}'`);
     await query("PRAGMA locking_mode = EXCLUSIVE");
+    // This storage commits each transaction whole, so a stored journal only costs time.
+    await query("PRAGMA journal_mode = MEMORY");
     return {
       query,
       async close() {
