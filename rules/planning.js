@@ -11,7 +11,7 @@ import { jobSchema } from "./changes.js";
 import { day, uuid } from "./fields.js";
 import { derivedId } from "./ids.js";
 
-const DAYS_IN_VIEW = {
+export const DAYS_IN_VIEW = {
   worker: { back: 7, ahead: 14 },
   office: { back: 30, ahead: 60 },
 };

@@ -1,3 +1,4 @@
+export { answerValue } from "./answers.js";
 export { CALCULATIONS } from "./calculations.js";
 export { CHEMICALS } from "./chemicals.js";
 export { CONDITION_OPS } from "./conditions.js";

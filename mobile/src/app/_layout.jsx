@@ -11,6 +11,7 @@ import { useLaunch } from "@/stores/launch";
 import { usePreferences } from "@/stores/preferences";
 import { restoreSession, useIsOffice, useSession } from "@/stores/session";
 import { handBackSignIn } from "@/stores/signIn";
+import { useOfflineStreets } from "@/stores/streetMaps";
 import { fontFiles } from "@/styles/fonts";
 import {
   accountScreens,
@@ -40,6 +41,7 @@ function screensFor(status, isOffice) {
 function Gate() {
   const { status, failure, user, workspace } = useSession();
   const isOffice = useIsOffice();
+  useOfflineStreets();
   useEffect(() => {
     SplashScreen.hide();
   }, []);

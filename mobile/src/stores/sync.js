@@ -1,5 +1,7 @@
 import { useEffect, useState } from "react";
-import { dismissNotice, syncNotices, syncQueue } from "@/services/database";
+import { dismissNotice, openVisits, syncNotices } from "@/services/database";
+import { discardRefused } from "@/services/database/operations/discard";
+import { unsentWork } from "@/services/database/queries/unsent";
 import { run, useLiveQuery } from "./data";
 import { session, useSession, useSync } from "./session";
 
@@ -30,7 +32,7 @@ export async function sendEverything() {
 }
 
 /** All that is still to send, work for a former workspace included. */
-export function useSyncQueue() {
+export function useUnsentWork() {
   const [queue, setQueue] = useState({ data: undefined, loading: true });
   const sync = useSync();
   const db = useSession((state) => state.db);
@@ -39,7 +41,7 @@ export function useSyncQueue() {
     const show = (outcome) => isCurrent && setQueue(outcome);
     session
       .workplaces()
-      ?.readAll(syncQueue)
+      ?.readAll(unsentWork)
       .then(
         (data) => show({ data, loading: false }),
         (error) => show({ error, loading: false }),
@@ -50,6 +52,13 @@ export function useSyncQueue() {
   }, [sync, db]);
   return queue;
 }
+
+export async function discardRefusedItem(id) {
+  await session.workplaces().writeAll(discardRefused, { id });
+  syncNow();
+}
+
+export const useOpenVisits = () => useLiveQuery(openVisits);
 
 export const useSyncNotices = () => useLiveQuery(syncNotices);
 

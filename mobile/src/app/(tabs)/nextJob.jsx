@@ -1,40 +1,21 @@
 import { useEffect, useState } from "react";
-import { View } from "react-native";
 import Button from "@/components/Button";
-import { ArrowRight, Navigation, Play, SkipForward } from "@/components/icons";
+import { ArrowRight, Play } from "@/components/icons";
 import LastStop from "@/components/nextJob/LastStop";
-import NoJob from "@/components/nextJob/NoJob";
 import StopCard from "@/components/nextJob/StopCard";
 import StrayVisits from "@/components/nextJob/StrayVisits";
-import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import SkipSheet from "@/components/SkipSheet";
-import SyncBadge from "@/components/SyncBadge";
+import StopButtons from "@/components/StopButtons";
+import Unreadable from "@/components/Unreadable";
 import {
   findInterruptedVisit,
   navigateTo,
   skipStop,
   useWorkingDay,
 } from "@/stores/stops";
-import { syncNow, useSync, useSyncState } from "@/stores/sync";
 import log from "@/utils/log";
-
-// These two subscribe by themselves, so that each saved answer redraws only them.
-function LiveSyncBadge({ onPress }) {
-  const count = useSync((sync) => sync.pending);
-  return <SyncBadge state={useSyncState()} count={count} onPress={onPress} />;
-}
-
-function LiveNoJob({ day }) {
-  const { problem, online } = useSync();
-  return (
-    <NoJob
-      day={day}
-      unreachable={Boolean(problem) || !online}
-      onRefresh={syncNow}
-    />
-  );
-}
+import { LiveNoJob, LiveSyncBadge } from "./live";
 
 function useResumeAfterKill(navigation) {
   useEffect(() => {
@@ -55,27 +36,11 @@ export default function NextJobScreen({ navigation }) {
 
   const footer = stop && (
     <>
-      <View className="flex-row gap-2">
-        <Button
-          tall
-          guarded
-          title="Navigate"
-          icon={Navigation}
-          variant="quiet"
-          className="flex-[3]"
-          disabled={!stop.site}
-          onPress={() => navigateTo(stop.site)}
-        />
-        <Button
-          tall
-          guarded
-          title="Skip"
-          icon={SkipForward}
-          variant="quiet"
-          className="flex-[2]"
-          onPress={() => setJobToSkip(jobId)}
-        />
-      </View>
+      <StopButtons
+        site={stop.site}
+        onNavigate={navigateTo}
+        onSkip={() => setJobToSkip(jobId)}
+      />
       <Button
         guarded
         title={stop.visit ? "Continue" : "Start"}
@@ -88,19 +53,11 @@ export default function NextJobScreen({ navigation }) {
   return (
     <Screen
       title="Next job"
-      right={
-        <LiveSyncBadge onPress={() => navigation.navigate("SyncStatus")} />
-      }
+      right={<LiveSyncBadge />}
       pinned={day && <LastStop done={day.done} />}
       footer={footer}
     >
-      {error && (
-        <Notice
-          tone="red"
-          title="Your route couldn't be read"
-          message="Close the app and open it again."
-        />
-      )}
+      {error && <Unreadable what="Your route" />}
       {stop && (
         <StopCard
           stop={stop}

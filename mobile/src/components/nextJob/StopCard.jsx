@@ -1,36 +1,14 @@
 import { View } from "react-native";
-import { relativeDay, windowWords } from "@/utils/dates";
-import AccessNotes from "../AccessNotes";
+import { relativeDay } from "@/utils/dates";
 import Icon from "../Icon";
-import {
-  ChevronRight,
-  Circle,
-  ClipboardList,
-  Clock,
-  MapPin,
-  Play,
-} from "../icons";
-import StatusPill from "../StatusPill";
+import { ChevronRight } from "../icons";
+import JobStatus from "../JobStatus";
+import StopFacts from "../StopFacts";
 import Text from "../Text";
 import Touchable from "../Touchable";
 
-const STATUS = {
-  scheduled: { text: "Scheduled", icon: Circle },
-  started: { text: "Started", icon: Play, tone: "dark" },
-};
-
-function Fact({ icon, text }) {
-  if (!text) return null;
-  return (
-    <View className="flex-row gap-2">
-      <Icon icon={icon} tone="soft" />
-      <Text className="flex-1">{text}</Text>
-    </View>
-  );
-}
-
 export default function StopCard({ stop, route, onPress }) {
-  const { job, site, customer, templateName } = stop;
+  const { job, customer } = stop;
   const index = route.findIndex((each) => each.job.id === job.id);
   return (
     <Touchable
@@ -44,7 +22,7 @@ export default function StopCard({ stop, route, onPress }) {
             ? relativeDay(job.date)
             : `Stop ${index + 1} of ${route.length}`}
         </Text>
-        <StatusPill {...STATUS[job.status]} />
+        <JobStatus status={job.status} />
       </View>
       <View className="flex-row items-center gap-2">
         <Text variant="title" className="flex-1">
@@ -52,12 +30,7 @@ export default function StopCard({ stop, route, onPress }) {
         </Text>
         <Icon icon={ChevronRight} size={28} />
       </View>
-      <View className="gap-2">
-        <Fact icon={MapPin} text={site?.address} />
-        <Fact icon={Clock} text={windowWords(job)} />
-        <Fact icon={ClipboardList} text={templateName} />
-      </View>
-      <AccessNotes notes={site?.accessNotes} />
+      <StopFacts {...stop} />
     </Touchable>
   );
 }

@@ -151,6 +151,17 @@ async function withdrawUnconfirmed(tx) {
 export const pullCursor = async (tx) =>
   (await tx.get("syncState", "cursor"))?.value;
 
+const WHOLE_DOWNLOAD = "wholeDownload";
+
+/** For the next pull: one under way would be mistaken for the whole if its cursor went. */
+export const requestWholeDownload = (tx) =>
+  tx.put("syncState", { id: WHOLE_DOWNLOAD });
+
+export async function forgetCursorIfRequested(tx) {
+  if (!(await tx.get("syncState", WHOLE_DOWNLOAD))) return;
+  await tx.remove("syncState", "WHERE id IN ('cursor', ?)", [WHOLE_DOWNLOAD]);
+}
+
 /** Stores one page and its cursor together. */
 export async function storePage(tx, page) {
   if (page.reset || !(await pullCursor(tx))) await awaitConfirmation(tx);

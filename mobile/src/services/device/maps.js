@@ -1,18 +1,5 @@
 import { Linking, Platform } from "react-native";
-
-function destinationOf({ lat, lng, address }) {
-  const hasPin = lat != null && lng != null;
-  return hasPin ? `${lat},${lng}` : encodeURIComponent(address);
-}
-
-const LINKS = {
-  ios: (to) => [
-    `maps://?daddr=${to}&dirflg=d`,
-    `https://maps.apple.com/?daddr=${to}&dirflg=d`,
-  ],
-  android: (to) => [`google.navigation:q=${to}`, `geo:0,0?q=${to}`],
-  web: (to) => [`https://www.google.com/maps/dir/?api=1&destination=${to}`],
-};
+import { directionLinks } from "@/utils/directionLinks";
 
 /**
  * Starts directions to a site, by its address when it has no pin, and tells
@@ -20,7 +7,7 @@ const LINKS = {
  * each link is simply tried.
  */
 export async function openDirections(site) {
-  for (const link of LINKS[Platform.OS](destinationOf(site))) {
+  for (const link of directionLinks(Platform.OS, site)) {
     const opened = await Linking.openURL(link).then(
       () => true,
       () => false,

@@ -1,5 +1,9 @@
 import { localDay } from "../database/database.js";
-import { pullCursor, storePage } from "../database/downloads.js";
+import {
+  forgetCursorIfRequested,
+  pullCursor,
+  storePage,
+} from "../database/downloads.js";
 import { tidyUp } from "../database/housekeeping.js";
 import { unreachable } from "../http/errors.js";
 
@@ -7,6 +11,7 @@ const TIMEOUT_MS = 30_000;
 
 /** Downloads what changed, page by page. `admitPage` may turn a page away. */
 export async function pullChanges({ db, client, signal, now, admitPage }) {
+  await db.write(forgetCursorIfRequested);
   for (;;) {
     const page = await client.get("/sync/pull", {
       params: { since: await db.read(pullCursor), today: localDay(now()) },

@@ -79,6 +79,8 @@ export async function openWorkplaces(options) {
     db: workspaceId ? all[0].db : null,
     status,
     readAll: async (query) => (await each(({ db }) => db.read(query))()).flat(),
+    writeAll: (operation, input) =>
+      each(({ db }) => db.write(operation, input))(),
     syncNow: each(({ engine }) => engine.syncNow()),
     retry: each(({ engine }) => engine.retry()),
     idle: each(({ engine, db }) => engine.idle().then(db.settled)),

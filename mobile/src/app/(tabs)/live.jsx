@@ -1,0 +1,28 @@
+// These subscribe by themselves, so that each saved answer redraws only them.
+import { useNavigation } from "@react-navigation/native";
+import NoJob from "@/components/nextJob/NoJob";
+import SyncBadge from "@/components/SyncBadge";
+import { syncNow, useSync, useSyncState } from "@/stores/sync";
+
+export function LiveSyncBadge() {
+  const navigation = useNavigation();
+  const count = useSync((sync) => sync.pending);
+  return (
+    <SyncBadge
+      state={useSyncState()}
+      count={count}
+      onPress={() => navigation.navigate("SyncStatus")}
+    />
+  );
+}
+
+export function LiveNoJob({ day }) {
+  const { problem, online } = useSync();
+  return (
+    <NoJob
+      day={day}
+      unreachable={Boolean(problem) || !online}
+      onRefresh={syncNow}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { View } from "react-native";
+import Button from "../Button";
+import { Trash } from "../icons";
+import Text from "../Text";
+import { contentOf, kindOf } from "./queueWords";
+
+export default function RefusedItem({ item, onDiscard }) {
+  const title = [kindOf(item), item.step?.label].filter(Boolean).join(": ");
+  const content = contentOf(item);
+  return (
+    <View className="gap-2 border-t border-divider pt-3">
+      <Text variant="strong">{title}</Text>
+      {content ? (
+        <View className="rounded-field bg-quiet p-3">
+          <Text selectable>{content}</Text>
+        </View>
+      ) : null}
+      <Text tone="red">The server refused this. {item.lastError}</Text>
+      <Button
+        title="Discard"
+        label={`Discard ${title}`}
+        icon={Trash}
+        variant="danger"
+        onPress={onDiscard}
+      />
+    </View>
+  );
+}
