@@ -71,16 +71,11 @@ export const recordItems = ({ items }) =>
       item.state !== "hidden" && !(item.step.type === "parts" && item.done),
   );
 
-/** The record's photos and signatures. */
-export const recordPhotos = ({ asked }) =>
-  asked.filter(hasAnswer).flatMap((item) => item.photos);
-
-/** How many of them the server has. */
-export function photoTally(evaluation) {
-  const photos = recordPhotos(evaluation);
-  const received = photos.filter((photo) => photo.remoteUrl).length;
-  return { received, total: photos.length };
-}
+/** The record's photos and signatures, or those of one type of step. */
+export const recordPhotos = ({ asked }, type) =>
+  asked
+    .filter((item) => hasAnswer(item) && (!type || item.step.type === type))
+    .flatMap((item) => item.photos);
 
 /** Answers that were changed after completion, as [{id, title, text, recordedAt}]. */
 export function lateAnswers(rows) {

@@ -11,7 +11,7 @@ import {
 } from "./record.js";
 import { REPORT_PAGE } from "./reportPage.js";
 
-const longDay = (day) => format(parseISO(day), "MMMM d, yyyy");
+const fullDay = (day) => format(parseISO(day), "MMM d, yyyy");
 const moment = (instant) => format(parseISO(instant), "MMM d, h:mm a (O)");
 
 const isNote = (item) => item.step.type === "note" && item.value !== null;
@@ -32,24 +32,20 @@ export const reportTitle = ({ customer, visit }) =>
 const isFlagged = (item) =>
   Boolean(item.outOfRange || item.problem || item.cantDo || !item.done);
 
-function detailOf(item) {
+function detailsOf(item) {
   const range = formatRange(item.range, item.step.unit);
   return [
-    range &&
-      `${item.outOfRange ? "Out of range: should be" : "Range"} ${range}`,
+    range && `${item.outOfRange ? "Should be" : "Range:"} ${range}`,
     item.problem && "Needs attention",
-    item.computed && "Calculated",
     item.state === "remembered" &&
-      `On file from ${longDay(item.remembered.date)}`,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+      `On file from ${fullDay(item.remembered.date)}`,
+  ].filter(Boolean);
 }
 
 const rowOf = (item) => ({
-  label: item.step.label,
+  label: item.computed ? `${item.step.label} (calculated)` : item.step.label,
   lines: answerLines(item),
-  detail: detailOf(item),
+  details: detailsOf(item),
   flagged: isFlagged(item),
 });
 
@@ -70,7 +66,7 @@ function factsOf({ customer, address, worker, visit }) {
   return Object.entries({
     Customer: customer,
     Address: address,
-    Date: longDay(visit.date),
+    Date: fullDay(visit.date),
     "Done by": worker,
     Started: time(visit.startedAt),
     Completed: time(visit.completedAt),

@@ -25,7 +25,7 @@ export const REPORT_PAGE = `<!doctype html>
   table { width: 100%; margin-top: 14px; border-collapse: collapse; table-layout: fixed; }
   thead th { border-bottom: 1.5px solid #000; font-size: 15px; font-weight: 700; }
   tr { break-inside: avoid; }
-  th, td { padding: 4px 6px; border-bottom: 1px solid #c4c7cc; text-align: left; vertical-align: top; }
+  th, td { padding: 3px 6px; border-bottom: 1px solid #c4c7cc; text-align: left; vertical-align: baseline; }
   th { font-weight: 400; }
   td { font-weight: 700; }
   td p { margin: 0; white-space: pre-wrap; }
@@ -49,10 +49,11 @@ export const REPORT_PAGE = `<!doctype html>
 {{/notices.length}}
 {{#sections}}
 <table>
-{{#heading}}<thead><tr><th colspan="2">{{.}}</th></tr></thead>{{/heading}}
+<col width="34%"><col width="36%"><col width="30%">
+{{#heading}}<thead><tr><th colspan="3">{{.}}</th></tr></thead>{{/heading}}
 <tbody>
 {{#rows}}
-<tr{{#flagged}} class="flagged"{{/flagged}}><th scope="row">{{label}}</th><td>{{#lines}}<p>{{.}}</p>{{/lines}}{{#detail}}<small>{{.}}</small>{{/detail}}</td></tr>
+<tr{{#flagged}} class="flagged"{{/flagged}}><th scope="row">{{label}}</th><td>{{#lines}}<p>{{.}}</p>{{/lines}}</td><td>{{#details}}<small>{{.}}</small>{{/details}}</td></tr>
 {{/rows}}
 </tbody>
 </table>

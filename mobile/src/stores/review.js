@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import {
   isJobRecord,
   recordPhotos,
@@ -8,6 +8,7 @@ import {
 } from "@rules";
 import {
   finishedVisits,
+  hasDownloaded,
   listMembers,
   markReviewed,
   reopenJob,
@@ -15,15 +16,25 @@ import {
 } from "@/services/database";
 import { attentionCount, jobLists } from "@/services/database/queries/records";
 import { printPage, sharePage } from "@/services/device/documents";
+import { unreachable } from "@/services/http/errors";
 import { api, run, useLiveQuery } from "./data";
 import { useRemote } from "./remote";
 import { useSession } from "./session";
+import { syncNow, useSync } from "./sync";
 
 const PAGE = 100;
+
+/** Someone who opens finished work wants it now, not at the next timed sync. */
+function useSyncOnOpening() {
+  useEffect(() => {
+    syncNow();
+  }, []);
+}
 
 const latestDayFirst = (a, b) => b.visit.date.localeCompare(a.visit.date);
 
 function useVisits(query, isListed = () => true) {
+  useSyncOnOpening();
   const [limit, setLimit] = useState(PAGE);
   const { data, error } = useLiveQuery(
     query,
@@ -31,6 +42,12 @@ function useVisits(query, isListed = () => true) {
     { keepPrevious: true },
   );
   const showMore = () => data?.length === limit && setLimit(limit + PAGE);
+  const isDownloaded = useLiveQuery(hasDownloaded).data;
+  const isStuck = useSync(({ online, problem }) => !online || Boolean(problem));
+  // An empty list before the first download would read as "all is well".
+  if (!isDownloaded) {
+    return { error: isDownloaded === false && isStuck ? unreachable() : error };
+  }
   return { rows: data?.filter(isListed).sort(latestDayFirst), error, showMore };
 }
 
@@ -44,6 +61,7 @@ export const useAttentionCount = () => useLiveQuery(attentionCount).data ?? 0;
 
 /** From the phone's rows or, for a job older than those, from the server. */
 export function useJobReview({ jobId, visitId }) {
+  useSyncOnOpening();
   const held = useLiveQuery(jobLists, { jobId });
   const fetched = useRemote(
     api.get,

@@ -1,5 +1,6 @@
 // Days ("yyyy-MM-dd") and instants in words, in the phone's time zone.
 import {
+  differenceInDays,
   format,
   isThisYear,
   isToday,
@@ -8,9 +9,16 @@ import {
   parseISO,
 } from "date-fns";
 
+// In January, last week needs no year.
+const NEARBY_DAYS = 90;
+
 function withYearIfOther(text, pattern) {
   const date = parseISO(text);
-  return format(date, isThisYear(date) ? pattern : `${pattern}, yyyy`);
+  const isNearby = Math.abs(differenceInDays(date, new Date())) <= NEARBY_DAYS;
+  return format(
+    date,
+    isNearby || isThisYear(date) ? pattern : `${pattern}, yyyy`,
+  );
 }
 
 /** "Mar 10" */

@@ -14,7 +14,7 @@ import { useAttentionCount } from "@/stores/review";
 import NextSetupStep from "../office/nextSetupStep";
 
 function describeWaiting(count) {
-  if (count === 0) return "Nothing to review";
+  if (count === 0) return null;
   return count === 1 ? "1 visit to review" : `${count} visits to review`;
 }
 

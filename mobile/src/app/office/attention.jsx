@@ -16,6 +16,7 @@ export default function AttentionScreen({ navigation }) {
   return (
     <Screen title="Needs attention" onBack={navigation.goBack} scroll={false}>
       <VisitList
+        withReasons
         {...visits}
         empty={EMPTY}
         onOpen={({ jobId, id }) =>

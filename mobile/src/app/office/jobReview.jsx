@@ -18,6 +18,7 @@ import Screen from "@/components/Screen";
 import { messageOf } from "@/stores/data";
 import { usePhotoUris } from "@/stores/photos";
 import { reopen, sendReport, setReviewed, useJobReview } from "@/stores/review";
+import { syncNow } from "@/stores/sync";
 import toast from "@/utils/toast";
 
 function VisitReview({ review, isOnPhone, header, navigation }) {
@@ -67,7 +68,7 @@ function VisitReview({ review, isOnPhone, header, navigation }) {
 
   return (
     <Screen {...header} footer={footer}>
-      <Findings visit={visit} evaluation={evaluation} />
+      <Findings visit={visit} evaluation={evaluation} onRefresh={syncNow} />
       {!isRecord && <Notice message={standingOf(visit, job)} />}
       <VisitCard {...review} />
       <Answers {...{ visit, evaluation, worker, pictureOf }} />

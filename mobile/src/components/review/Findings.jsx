@@ -1,6 +1,7 @@
 import { View } from "react-native";
-import { CONFLICTS, photoTally } from "@rules";
-import { CloudUpload, SkipForward } from "../icons";
+import { CONFLICTS, recordPhotos } from "@rules";
+import Button from "../Button";
+import { CloudUpload, RefreshCw, SkipForward } from "../icons";
 import Notice from "../Notice";
 import Text from "../Text";
 
@@ -19,10 +20,41 @@ function ListNotice({ tone, title, lines }) {
   );
 }
 
+function shortfallOf(evaluation, type) {
+  const photos = recordPhotos(evaluation, type);
+  const received = photos.filter(({ remoteUrl }) => remoteUrl).length;
+  const noun = photos.length === 1 ? type : `${type}s`;
+  return (
+    received < photos.length &&
+    `${received} of ${photos.length} ${noun} received`
+  );
+}
+
+function Arrivals({ evaluation, onRefresh }) {
+  const shortfalls = ["photo", "signature"]
+    .map((type) => shortfallOf(evaluation, type))
+    .filter(Boolean);
+  if (shortfalls.length === 0) return null;
+  return (
+    <Notice
+      tone="amber"
+      icon={CloudUpload}
+      title={shortfalls.join("\n")}
+      message="The rest attach when the worker's phone has signal."
+    >
+      <Button
+        title="Check again"
+        variant="quiet"
+        icon={RefreshCw}
+        onPress={onRefresh}
+      />
+    </Notice>
+  );
+}
+
 /** What the office should read before the answers. */
-export default function Findings({ visit, evaluation }) {
+export default function Findings({ visit, evaluation, onRefresh }) {
   const { flags, missing } = evaluation;
-  const { received, total } = photoTally(evaluation);
   const unanswered = visit.status === "completed" ? missing : [];
   return (
     <>
@@ -49,14 +81,7 @@ export default function Findings({ visit, evaluation }) {
         title="Missing from the record"
         lines={unanswered.map(({ title }) => title)}
       />
-      {received < total && (
-        <Notice
-          tone="amber"
-          icon={CloudUpload}
-          title={`${received} of ${total} ${total === 1 ? "photo" : "photos"} received`}
-          message="The rest attach when the worker's phone has signal."
-        />
-      )}
+      <Arrivals evaluation={evaluation} onRefresh={onRefresh} />
     </>
   );
 }

@@ -11,7 +11,7 @@ const ABSENCES = {
 };
 
 function Tile({ label, picture, isSignature, onOpen }) {
-  const frame = `h-32 overflow-hidden rounded-field border-2 border-edge ${isSignature ? "w-full" : "w-32"}`;
+  const frame = `min-h-24 overflow-hidden rounded-field border-2 border-edge ${isSignature ? "h-32 w-full" : "w-[31%]"}`;
   if (picture.uri) {
     return (
       <Touchable
@@ -31,9 +31,9 @@ function Tile({ label, picture, isSignature, onOpen }) {
   }
   const { icon, text } = ABSENCES[picture.absence];
   return (
-    <View className={`${frame} items-center justify-center gap-1 bg-quiet p-2`}>
+    <View className={`${frame} items-center justify-center gap-1 bg-quiet p-1`}>
       <Icon icon={icon} />
-      <Text variant="caption" className="text-center">
+      <Text variant="label" className="text-center">
         {text}
       </Text>
     </View>

@@ -36,7 +36,7 @@ function previousOf({ state, step, previous }) {
   const values = previous
     .filter(({ value }) => value !== true || step.type === "check")
     .map(
-      ({ value, date }) => `${describeValue(step, value)} on ${shortDay(date)}`,
+      ({ value, date }) => `${describeValue(step, value)} (${shortDay(date)})`,
     );
   return (
     state === "asked" && values.length > 0 && `Before: ${values.join(", ")}`
@@ -49,7 +49,7 @@ export default function RecordedAnswer({ item, worker, ...pictures }) {
   const isBlank = item.value === null && !item.cantDo;
   const range = formatRange(item.range, item.step.unit);
   const details = [
-    range && `Range ${range}`,
+    range && `Range: ${range}`,
     previousOf(item),
     sourceOf(item, worker),
   ].filter(Boolean);

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
-import { CONFLICTS, finishedAtOf, needsAttention, workerName } from "@rules";
+import { CONFLICTS, finishedAtOf, workerName } from "@rules";
 import { timeOfDay, relativeDay } from "@/utils/dates";
 import EmptyState from "../EmptyState";
 import GroupHeading from "../GroupHeading";
@@ -29,20 +29,32 @@ function pillOf(visit) {
   return { tone: "amber", text };
 }
 
-function VisitRow({ visit, customer, site, worker, onPress }) {
+function VisitRow({
+  visit,
+  customer,
+  site,
+  worker,
+  templateName,
+  withReasons,
+  onPress,
+}) {
   const at = finishedAtOf(visit) ?? visit.startedAt;
-  const reasons = needsAttention(visit) ? reasonsOf(visit) : [];
-  const byWhom = [workerName(worker), at && timeOfDay(at)]
-    .filter(Boolean)
-    .join(", ");
+  const reasons = withReasons ? reasonsOf(visit) : [];
   return (
     <RowGroup className="pb-2">
       <Row
         title={customer?.name}
-        subtitle={`${site?.address}\n${byWhom}`}
+        subtitle={`${site?.address}\n${templateName} · ${workerName(worker)}`}
         onPress={onPress}
       >
-        <StatusPill {...pillOf(visit)} />
+        <View className="flex-row flex-wrap items-center gap-2">
+          <StatusPill {...pillOf(visit)} />
+          {at ? (
+            <Text variant="small" tone="soft">
+              {timeOfDay(at)}
+            </Text>
+          ) : null}
+        </View>
         {reasons.slice(0, REASONS_SHOWN).map((reason, index) => (
           <Text key={index} variant="small" numberOfLines={2}>
             {reason}
@@ -59,7 +71,14 @@ function VisitRow({ visit, customer, site, worker, onPress }) {
 }
 
 /** `rows` are {visit, customer, site, worker} in order of their days, or undefined while they load. */
-export default function VisitList({ rows, error, showMore, empty, onOpen }) {
+export default function VisitList({
+  rows,
+  withReasons,
+  error,
+  showMore,
+  empty,
+  onOpen,
+}) {
   if (!rows) return <Pending error={error} />;
   if (rows.length === 0) return <EmptyState {...empty} />;
   const renderRow = ({ item, index }) => (
@@ -70,7 +89,11 @@ export default function VisitList({ rows, error, showMore, empty, onOpen }) {
           className="mb-2 mt-2"
         />
       )}
-      <VisitRow {...item} onPress={() => onOpen(item.visit)} />
+      <VisitRow
+        {...item}
+        withReasons={withReasons}
+        onPress={() => onOpen(item.visit)}
+      />
     </View>
   );
   return (

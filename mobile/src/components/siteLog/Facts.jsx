@@ -13,12 +13,12 @@ const pencil = <Icon icon={Pencil} tone="soft" />;
 
 function FactRow({ fact: { step, value, entry }, onPress }) {
   const source = entry.visitId ? "a visit" : "the office";
+  const words =
+    value === null ? "Asked at the next visit" : describeValue(step, value);
   return (
     <Row
-      title={
-        value === null ? "Asked at the next visit" : describeValue(step, value)
-      }
-      subtitle={`${step.label}\nFrom ${source}, ${shortDay(entry.date)}`}
+      title={`${step.label}${step.label.endsWith("?") ? "" : ":"} ${words}`}
+      subtitle={`From ${source}, ${shortDay(entry.date)}`}
       trailing={pencil}
       onPress={onPress}
     />

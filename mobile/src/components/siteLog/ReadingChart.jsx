@@ -96,16 +96,16 @@ export default function ReadingChart({ series }) {
   const range = formatRange(latest.range, series.unit);
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View>
+      <View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="title">{formatAmount(latest.value, series.unit)}</Text>
-          <Text variant="small" tone="soft">
-            {[shortDay(latest.date), range && `Range ${range}`]
-              .filter(Boolean)
-              .join(" · ")}
-          </Text>
+          {latest.outOfRange && <StatusPill tone="amber" text="Out of range" />}
         </View>
-        {latest.outOfRange && <StatusPill tone="amber" text="Out of range" />}
+        <Text variant="small" tone="soft">
+          {[shortDay(latest.date), range && `Range: ${range}`]
+            .filter(Boolean)
+            .join(" · ")}
+        </Text>
       </View>
       {points.length > 1 && (
         <View
