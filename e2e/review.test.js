@@ -80,8 +80,9 @@ test("a completion that arrives with 1 of 3 photos says so, and the rest attach"
   await desk.see("1 of 3 photos received");
   await desk.text("Not arrived").nth(1).waitFor();
 
+  await desk.goOffline();
   for (const each of rest) await uploadPhoto(company.worker, each);
-  await desk.tap("Check again");
+  await desk.goOnline();
   await desk.seeNo("photos received");
   for (const number of [1, 2, 3])
     await desk.button(`Enlarge photo ${number}`).waitFor();
