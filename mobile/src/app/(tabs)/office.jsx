@@ -12,6 +12,7 @@ import RowGroup from "@/components/RowGroup";
 import Screen from "@/components/Screen";
 import { useAttentionCount } from "@/stores/review";
 import NextSetupStep from "../office/nextSetupStep";
+import { LiveSyncBadge } from "./live";
 
 function describeWaiting(count) {
   if (count === 0) return null;
@@ -29,7 +30,7 @@ export default function OfficeScreen({ navigation }) {
     />
   );
   return (
-    <Screen title="Office">
+    <Screen title="Office" right={<LiveSyncBadge />}>
       <NextSetupStep />
       <RowGroup title="Jobs">
         {link("Attention", Flag, "Needs attention", {
