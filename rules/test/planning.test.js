@@ -3,8 +3,10 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import {
   copyId,
+  copyRange,
   dayAfter,
   jobFormSchema,
+  moveFormSchema,
   placeInRoute,
   planCopies,
   weekOf,
@@ -55,6 +57,38 @@ test("the job form keeps to the days that the phone holds", () => {
   assert.deepEqual(faults({ windowStart: "10:00", windowEnd: "09:00" }), [
     "windowEnd",
   ]);
+});
+
+test("a move names a worker, a day or both", () => {
+  const allows = (move) =>
+    moveFormSchema({ today: MONDAY }).safeParse(move).success;
+  assert.equal(allows({ assigneeId, date: null }), true);
+  assert.equal(allows({ assigneeId: null, date: NEXT_MONDAY }), true);
+  assert.equal(allows({ assigneeId: null, date: null }), false);
+  assert.equal(allows({ assigneeId, date: dayAfter(MONDAY, 61) }), false);
+});
+
+test("a week is copied by whole weeks, and only forward", () => {
+  const range = (span, date, target) =>
+    copyRange({ span, date, target, today: MONDAY });
+  assert.deepEqual(range("week", "2027-03-10", "2027-03-21"), {
+    ...weekOf(MONDAY),
+    days: 7,
+    problem: null,
+  });
+  assert.equal(range("day", "2027-03-10", "2027-03-21").days, 11);
+  assert.equal(
+    range("week", MONDAY, "2027-03-14").problem,
+    "Choose a later week",
+  );
+  assert.match(
+    range("week", dayAfter(MONDAY, -30), MONDAY).problem,
+    /no longer holds/,
+  );
+  assert.match(
+    range("day", MONDAY, dayAfter(MONDAY, 61)).problem,
+    /next 60 days/,
+  );
 });
 
 test("placing a stop renumbers only the stops that move", () => {

@@ -1,6 +1,7 @@
 import Button from "./Button";
 import Notice from "./Notice";
 import Screen from "./Screen";
+import Text from "./Text";
 
 /** A screen that changes something. Its footer is the pill, under any `problem` saving. */
 export default function FormScreen({
@@ -10,6 +11,7 @@ export default function FormScreen({
   disabled,
   reason,
   problem,
+  invalid,
   discardDialog,
   children,
   ...screen
@@ -17,6 +19,11 @@ export default function FormScreen({
   const footer = (
     <>
       {problem && <Notice tone="red" message={problem} />}
+      {invalid && (
+        <Text variant="caption" tone="red" className="text-center">
+          Check the fields marked in red.
+        </Text>
+      )}
       {onSave && (
         <Button
           title={saveTitle}

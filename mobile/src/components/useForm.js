@@ -1,5 +1,4 @@
 import { useState } from "react";
-import toast from "@/utils/toast";
 
 const blankAsNull = (value) => (value === "" ? null : (value ?? null));
 
@@ -31,6 +30,7 @@ export default function useForm(schema, stored) {
     changed: Object.entries(edits).some(
       ([name, value]) => blankAsNull(value) !== blankAsNull(stored[name]),
     ),
+    invalid: checked && Boolean(error),
     /** The props of a `TextField`. */
     typed: bind("onChangeText"),
     /** The props of any other field. */
@@ -38,10 +38,7 @@ export default function useForm(schema, stored) {
     /** The cleaned values, or null once the errors are showing. */
     check() {
       setChecked(true);
-      if (error) {
-        toast("Check the fields marked in red", "red");
-        return null;
-      }
+      if (error) return null;
       return Object.fromEntries(
         Object.entries(data).map(([name, value]) => [name, blankAsNull(value)]),
       );

@@ -24,7 +24,10 @@ const AFTER = {
 function NewCustomer({ navigation, after = "back" }) {
   const form = useForm(withFirstSite, { name: "", address: "" });
   const sitePin = useSitePin(form.values.address);
-  const { frame, finish } = useEditing(form.changed || sitePin.setByHand);
+  const { frame, finish } = useEditing({
+    ...form,
+    changed: form.changed || sitePin.setByHand,
+  });
 
   function save() {
     const values = form.check();
@@ -54,7 +57,7 @@ function NewCustomer({ navigation, after = "back" }) {
 
 function EditCustomer({ customer }) {
   const form = useForm(customerSchema, customer);
-  const { frame, finish } = useEditing(form.changed);
+  const { frame, finish } = useEditing(form);
 
   function save() {
     const values = form.check();

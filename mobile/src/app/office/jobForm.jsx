@@ -60,7 +60,10 @@ function JobForm({ navigation, choices, date }) {
   const search = useCustomerSearch();
   const [firstSiteId] = useState(site?.id);
   const siteChanged = site?.id !== firstSiteId;
-  const { frame, finish } = useEditing(form.changed || siteChanged);
+  const { frame, finish } = useEditing({
+    ...form,
+    changed: form.changed || siteChanged,
+  });
 
   function save() {
     const values = form.check();

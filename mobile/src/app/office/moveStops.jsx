@@ -26,7 +26,7 @@ function MoveForm({ stops, workers }) {
   const jobs = stops.map(({ job }) => job);
   const [likely] = useState(() => likelyMove(jobs, today));
   const form = useForm(moveFormSchema({ today }), likely);
-  const { frame, finish } = useEditing(form.changed);
+  const { frame, finish } = useEditing(form);
   const ids = jobs
     .map(({ id }) => id)
     .filter((id) => form.values.ids.includes(id));

@@ -20,7 +20,10 @@ function SiteForm({ site }) {
   const form = useForm(siteSchema, site);
   const sitePin = useSitePin(form.values.address, site);
   const scheduledJobs = useScheduledJobCount({ siteId: id });
-  const { frame, finish } = useEditing(form.changed || sitePin.setByHand);
+  const { frame, finish } = useEditing({
+    ...form,
+    changed: form.changed || sitePin.setByHand,
+  });
 
   function save() {
     const values = form.check();
