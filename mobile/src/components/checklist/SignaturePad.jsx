@@ -7,6 +7,8 @@ import Text from "../Text";
 
 const { card: PAPER, ink: INK } = palettes.sun;
 
+const LEAST_INK = 12;
+
 const point = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
 /** A PNG's size is in its first bytes, and differs from the view's by the screen's density. */
@@ -23,6 +25,7 @@ const drawPng = (svg) => new Promise((resolve) => svg.toDataURL(resolve));
 export default function SignaturePad({ strokes, hasPicture, onStroke, onInk }) {
   const svg = useRef(null);
   const path = useRef("");
+  const hasMoved = useRef(false);
   const [wet, setWet] = useState("");
   const [isLaidOut, setLaidOut] = useState(false);
 
@@ -39,15 +42,18 @@ export default function SignaturePad({ strokes, hasPicture, onStroke, onInk }) {
     .minDistance(0)
     .maxPointers(1)
     .onBegin((touch) => {
-      path.current = `M${point(touch)}`;
+      path.current = `M${point(touch)}L${point(touch)}`;
+      hasMoved.current = false;
     })
     .onUpdate((touch) => {
       path.current += `L${point(touch)}`;
+      hasMoved.current ||=
+        Math.hypot(touch.translationX, touch.translationY) >= LEAST_INK;
       setWet(path.current);
     })
     .onFinalize(() => {
-      // A touch that never moved is a raindrop or a knuckle, not ink.
-      if (path.current.includes("L")) onStroke(path.current);
+      // A dot alone is a raindrop or a knuckle; after other strokes it dots an i.
+      if (hasMoved.current || strokes.length > 0) onStroke(path.current);
       path.current = "";
       setWet("");
     });

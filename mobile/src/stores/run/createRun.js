@@ -123,9 +123,17 @@ export function createRun({ record, progress, storage }) {
     editDraft,
     openSettings,
     photoUri: storage.photoUri,
-    settle: inTurn(settle),
+    settle: inTurn(settle, { anyStep: true }),
     answer: inTurn(answer),
     clear: inTurn(() => commit(writes.clearAnswer)),
+    /** `change` gets the list as it is in its turn, so two quick taps both count. */
+    editList: inTurn((field, change) => {
+      const { value } = get().item;
+      const list = change(Array.isArray(value) ? value : []);
+      return list.length > 0
+        ? answer({ [field]: list })
+        : commit(writes.clearAnswer);
+    }),
     cantDo: inTurn(async (cantDoReason) => {
       if (await answer({ cantDoReason })) moveTo(onward());
     }),
@@ -148,8 +156,10 @@ export function createRun({ record, progress, storage }) {
       if (picture && drafts[place]?.strokes === strokes) editDraft({ picture });
     }),
 
-    addParts: inTurn((names) =>
-      commit((item) => writes.addParts(item, names), { keepsDraft: true }),
+    addParts: inTurn((namesFor) =>
+      commit((item) => writes.addParts(item, namesFor(item)), {
+        keepsDraft: true,
+      }),
     ),
     retirePart: inTurn((part) =>
       commit(() => writes.retirePart(part), { keepsDraft: true }),

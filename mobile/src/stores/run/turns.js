@@ -2,14 +2,17 @@ import { Mutex } from "async-mutex";
 
 /**
  * Makes taps wait their turn, so that Next during a slow photo neither loses the
- * photo nor is lost. A tap whose step has closed in the meantime is dropped.
+ * photo nor is lost. A tap whose step has closed in the meantime is dropped,
+ * unless its action suits `anyStep`.
  */
 export function takingTurns(getPlace) {
   const queue = new Mutex();
-  return (action) =>
+  return (action, { anyStep = false } = {}) =>
     (...input) => {
       const place = getPlace();
-      return queue.runExclusive(() => getPlace() === place && action(...input));
+      return queue.runExclusive(
+        () => (anyStep || getPlace() === place) && action(...input),
+      );
     };
 }
 

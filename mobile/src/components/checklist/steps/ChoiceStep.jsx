@@ -8,8 +8,14 @@ export default function ChoiceStep({ item, actions }) {
   const { step, value } = item;
   const chooseOne = (id) =>
     actions.answer({ choices: [id] }, { movesOn: true });
-  const chooseMany = (choices) =>
-    choices.length > 0 ? actions.answer({ choices }) : actions.clear();
+  function chooseMany(choices) {
+    const had = value ?? [];
+    const added = choices.filter((id) => !had.includes(id));
+    const dropped = had.filter((id) => !choices.includes(id));
+    actions.editList("choices", (now) =>
+      [...new Set([...now, ...added])].filter((id) => !dropped.includes(id)),
+    );
+  }
   return (
     <>
       <View className="grow gap-2">

@@ -17,8 +17,7 @@ const NO_ADVICE = { suggestions: [], gaps: [], warning: null, rowsToCheck: [] };
 export default function MaterialsStep({ item, draft, failure, actions }) {
   const rows = Array.isArray(item.value) ? item.value : [];
   const { suggestions, gaps, warning, rowsToCheck } = item.doses ?? NO_ADVICE;
-  const record = (materials) =>
-    materials.length > 0 ? actions.answer({ materials }) : actions.clear();
+  const editRows = (change) => actions.editList("materials", change);
 
   // Saving a dose again vouches for it against the readings as they now are.
   function saveRow(row) {
@@ -26,9 +25,8 @@ export default function MaterialsStep({ item, draft, failure, actions }) {
       (each) => each.row.productId === row.productId,
     );
     const checked = { ...row, dose: (row.dose && advice?.row.dose) ?? null };
-    const next = [...rows];
-    next[draft.index ?? rows.length] = checked;
-    record(next);
+    const at = draft.index ?? rows.length;
+    editRows((now) => [...now.slice(0, at), checked, ...now.slice(at + 1)]);
   }
 
   return (
@@ -61,7 +59,14 @@ export default function MaterialsStep({ item, draft, failure, actions }) {
           <DoseCard
             key={suggestion.id}
             suggestion={suggestion}
-            onTake={() => record([...rows, suggestion.row])}
+            onTake={() =>
+              editRows((now) => [
+                ...now.filter(
+                  ({ productId }) => productId !== suggestion.row.productId,
+                ),
+                suggestion.row,
+              ])
+            }
           />
         ))}
       {suggestions
@@ -107,7 +112,7 @@ export default function MaterialsStep({ item, draft, failure, actions }) {
           onChange={actions.editDraft}
           onSave={saveRow}
           onRemove={() =>
-            record(rows.filter((_, index) => index !== draft.index))
+            editRows(() => rows.filter((_, index) => index !== draft.index))
           }
           onClose={() => actions.editDraft(null)}
         />

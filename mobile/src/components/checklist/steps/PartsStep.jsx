@@ -27,7 +27,7 @@ function NumberedParts({ item, room, onAdd }) {
             label={`Add ${count}`}
             variant="quiet"
             className="flex-1"
-            onPress={() => onAdd(numberedPartNames(item, count))}
+            onPress={() => onAdd((now) => numberedPartNames(now, count))}
           />
         ))}
       </View>
@@ -50,7 +50,7 @@ export default function PartsStep({ item, draft, partCount, actions }) {
           {suggestions.length > 0 ? (
             <Suggestions
               words={item.suggestedNames}
-              onPick={(name) => actions.addParts([name])}
+              onPick={(name) => actions.addParts(() => [name])}
             />
           ) : (
             <NumberedParts item={item} room={room} onAdd={actions.addParts} />
