@@ -24,17 +24,25 @@ export function editorOn(phone) {
     /** Leaves the new step's screen open. */
     async addStep(type, label) {
       await phone.tap("Add");
-      await editor.tapRow(type);
+      await find("button", startingWith(type), topSheet()).tap();
       await editor.type("Label", label);
     },
 
-    async drag(name, rows) {
+    seeOrder: (names) =>
+      phone.page
+        .getByRole("list")
+        .filter({ hasText: new RegExp(`^${names.join("")}$`) })
+        .waitFor(),
+
+    /** `whileHeld` runs before the row is let go. */
+    async drag(name, rows, whileHeld) {
       const grip = phone.page.getByTestId(`Drag ${name}`);
       await grip.hover();
       const { x, y, width, height } = await grip.boundingBox();
       const { mouse } = phone.page;
       await mouse.down();
       await mouse.move(x + width / 2, y + height / 2 + rows * 80, { steps: 8 });
+      await whileHeld?.();
       await mouse.up();
     },
   };

@@ -9,12 +9,9 @@ export {
 export {
   blankDraft,
   blankOption,
-  blankSection,
-  blankStep,
   contentOfDraft,
   draftOf,
   fieldsOfType,
-  isSectionRow,
   isStepRow,
   saveTheSame,
   typedNumber,
@@ -44,6 +41,7 @@ export { draftProblems, rowProblems } from "./problems.js";
 export { rowsUsingOption, rowsUsingSteps } from "./references.js";
 export {
   allowMultiple,
+  blankRow,
   shareHistory,
   uncheckedUnit,
   withType,

@@ -1,7 +1,7 @@
 // Changes to one step that reach further than the field that was touched.
 import { unitOf } from "../checklist/memory.js";
 import { cleanText } from "../fields.js";
-import { blankOption, typedNumber } from "./draft.js";
+import { blankOption, blankSection, blankStep, typedNumber } from "./draft.js";
 import { changeRow } from "./outline.js";
 import { changeTestsOn, rowsReferring } from "./references.js";
 
@@ -13,6 +13,12 @@ export function withType(step, type, newId) {
   return { ...step, type, options };
 }
 
+/** `type` is a step's type, or "section". */
+export const blankRow = (type, newId) =>
+  type === "section"
+    ? blankSection(newId())
+    : withType(blankStep(type, newId()), type, newId);
+
 /** Among several answers "is" means "is only", which the author did not write. */
 export function allowMultiple(draft, id, multiple) {
   const [from, to] = multiple ? ["is", "includes"] : ["includes", "is"];
@@ -23,7 +29,7 @@ export function allowMultiple(draft, id, multiple) {
   );
 }
 
-export const cleanUnit = (unit) => cleanText(unit ?? "") || null;
+const cleanUnit = (unit) => cleanText(unit ?? "") || null;
 
 const isNumber = (held) => typeof typedNumber(held) === "number";
 

@@ -5,8 +5,7 @@ import {
   addRow,
   allowMultiple,
   blankDraft,
-  blankSection,
-  blankStep,
+  blankRow,
   changeRow,
   comesFromStarter,
   conditionWords,
@@ -28,6 +27,7 @@ import {
   stepsBefore,
   stepsToShareWith,
   templateContentSchema,
+  testOn,
   withType,
   withUnitChecked,
 } from "../index.js";
@@ -54,8 +54,8 @@ const outlined = (words) =>
         addRow(
           draft,
           /[A-Z]/.test(word)
-            ? { ...blankSection(newId()), title: word }
-            : { ...blankStep("check", newId()), label: word },
+            ? { ...blankRow("section", newId), title: word }
+            : { ...blankRow("check", newId), label: word },
         ),
       { ...blankDraft(), name: "Test" },
     );
@@ -106,6 +106,18 @@ describe("opening and saving", () => {
     ]);
     assert.deepEqual(refusals(set(pool, "pH", { min: { typed: "8" } })), [
       "pH | min | The minimum is above the maximum",
+    ]);
+  });
+
+  test("a field that is not filled in yet is asked for in plain words", () => {
+    const ranges = [{ when: null, min: 1, max: 2 }];
+    assert.deepEqual(refusals(set(pool, "pH", { ranges })), [
+      "pH | ranges.0.when | Choose the step that it depends on",
+    ]);
+    const when = { match: "all", tests: [testOn(find(pool, "Sanitiser"))] };
+    assert.deepEqual(refusals({ ...set(pool, "pH", { when }), name: "" }), [
+      "- | name | This can't be empty",
+      "pH | when | Say which answer it depends on",
     ]);
   });
 });

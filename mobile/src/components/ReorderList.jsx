@@ -58,6 +58,8 @@ export default function ReorderList({
       onScroll={onScroll}
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
+      // A browser would scroll after a row that moves, undoing our own scroll.
+      className="web:[overflow-anchor:none]"
       contentContainerClassName="gap-4 px-2 py-4"
     >
       {header ? <View className="gap-4 px-2">{header}</View> : null}

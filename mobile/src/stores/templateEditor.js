@@ -1,7 +1,13 @@
 // The company's checklists, and the one that is open in the editor.
 import { useFocusEffect } from "@react-navigation/native";
-import { blankDraft, contentOfDraft, copyOfDraft, draftOf } from "@rules";
-import { useCallback, useMemo, useState } from "react";
+import {
+  blankDraft,
+  contentOfDraft,
+  copyOfDraft,
+  draftOf,
+  saveTheSame,
+} from "@rules";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { create } from "zustand";
 import {
   archiveTemplate,
@@ -119,6 +125,19 @@ export function useOpenDraft(rowId) {
     }, [rowId]),
   );
   return draft;
+}
+
+/** Edits that have all been undone leave no draft behind. */
+export function useDraftChanged(draft) {
+  const opening = useEditor((state) => state.opening);
+  const changed = useMemo(
+    () => !opening || !saveTheSame(draft, opening),
+    [draft, opening],
+  );
+  useEffect(() => {
+    if (!changed && draft !== opening) dropDraft();
+  }, [changed, draft, opening]);
+  return changed;
 }
 
 /** The open checklist's saved version, if it has one, and the company's others. */

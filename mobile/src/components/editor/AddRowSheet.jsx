@@ -1,13 +1,29 @@
+import { rowName } from "@rules";
+import Button from "../Button";
 import { Layers } from "../icons";
 import Row from "../Row";
 import RowGroup from "../RowGroup";
 import Sheet from "../Sheet";
 import { stepTypeOptions } from "./stepTypes";
 
-/** `onPick` gets a step's type, or "section". */
-export default function AddRowSheet({ title, offersSection, onPick, onClose }) {
+/** Adds to `section`, or else at the end. `onPick` gets a step's type, or "section". */
+export default function AddRowSheet({ section, onPick, onClose }) {
   return (
-    <Sheet visible title={title} onClose={onClose}>
+    <Sheet
+      visible
+      title={section ? `Add to “${rowName(section)}”` : "Add a step"}
+      onClose={onClose}
+      footer={
+        !section && (
+          <Button
+            variant="quiet"
+            icon={Layers}
+            title="Add a section"
+            onPress={() => onPick("section")}
+          />
+        )
+      }
+    >
       <RowGroup>
         {stepTypeOptions.map(({ value, icon, label, hint }) => (
           <Row
@@ -19,17 +35,6 @@ export default function AddRowSheet({ title, offersSection, onPick, onClose }) {
           />
         ))}
       </RowGroup>
-      {offersSection && (
-        <RowGroup>
-          <Row
-            icon={Layers}
-            tone="dark"
-            title="Section"
-            subtitle="A heading over steps. It can repeat for each pool, zone or room."
-            onPress={() => onPick("section")}
-          />
-        </RowGroup>
-      )}
     </Sheet>
   );
 }

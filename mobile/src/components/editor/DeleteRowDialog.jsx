@@ -1,9 +1,9 @@
 import { isStepRow, rowName, rowsUsingSteps, rowWithSteps } from "@rules";
 import { useState } from "react";
+import { counted } from "@/utils/counted";
 import Choice from "../Choice";
 import Dialog from "../Dialog";
 import { dependentsWarning } from "./useDependentsCheck";
-import { counted } from "./words";
 
 function keptStepsHint({ when, repeat }) {
   const changes = [repeat && "no longer repeat", when && "lose its condition"];

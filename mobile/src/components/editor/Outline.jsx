@@ -1,45 +1,30 @@
 import { conditionWords, outlineOf } from "@rules";
-import { FlashList } from "@shopify/flash-list";
-import { useMemo } from "react";
+import { memo, useDeferredValue, useMemo } from "react";
+import { View } from "react-native";
 import OutlineRow from "./OutlineRow";
 
-const PADDING = { padding: 16 };
-const FROM_THE_TOP = { disabled: true };
+const FIRST_SCREENFUL = 12;
 
-export default function Outline({
-  rows,
-  problems,
-  header,
-  footer,
-  listRef,
-  onOpen,
-  onAddTo,
-}) {
-  const lines = useMemo(
-    () =>
-      outlineOf({ rows }).map(({ row, number }) => ({
-        row,
-        number,
-        condition: row.when ? conditionWords(row.when, { rows }) : undefined,
-        fault: problems.find(({ rowId }) => rowId === row.id)?.reason,
-      })),
-    [rows, problems],
-  );
+/**
+ * A recycling list loses its place while a step's screen covers it. So every row
+ * is drawn: a screenful at once, the rest when there is time, and after that
+ * only a row that changes.
+ */
+function Outline({ rows, problems, onOpen, onAddTo }) {
+  const lines = useMemo(() => outlineOf({ rows }), [rows]);
+  const count = useDeferredValue(Infinity, FIRST_SCREENFUL);
   return (
-    <FlashList
-      ref={listRef}
-      data={lines}
-      keyExtractor={({ row }) => row.id}
-      getItemType={({ row, number }) => (number ? "step" : row.type)}
-      renderItem={({ item }) => (
-        <OutlineRow {...item} {...{ onOpen, onAddTo }} />
-      )}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      contentContainerStyle={PADDING}
-      maintainVisibleContentPosition={FROM_THE_TOP}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    />
+    <View className="gap-2">
+      {lines.slice(0, count).map(({ row, number }) => (
+        <OutlineRow
+          key={row.id}
+          {...{ row, number, onOpen, onAddTo }}
+          condition={row.when ? conditionWords(row.when, { rows }) : undefined}
+          fault={problems.find(({ rowId }) => rowId === row.id)?.reason}
+        />
+      ))}
+    </View>
   );
 }
+
+export default memo(Outline);

@@ -1,10 +1,10 @@
 import { typedNumber } from "@rules";
+import { counted } from "@/utils/counted";
 import EmptyState from "../EmptyState";
 import { ListChecks, Scale } from "../icons";
 import Row from "../Row";
 import RowGroup from "../RowGroup";
 import Fault from "./fields/Fault";
-import { counted } from "./words";
 
 export default function OutlineFooter({ field, onRecord }) {
   if (field.value.rows.length === 0) {
@@ -19,7 +19,7 @@ export default function OutlineFooter({ field, onRecord }) {
   const { value, error } = field.at("keepYears");
   const years = typedNumber(value);
   return (
-    <RowGroup title="More" className="pt-4">
+    <RowGroup title="More">
       <Row
         icon={Scale}
         title="Legal record"

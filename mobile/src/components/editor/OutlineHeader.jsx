@@ -1,11 +1,11 @@
 import { isStepRow } from "@rules";
 import { View } from "react-native";
+import { counted } from "@/utils/counted";
 import Button from "../Button";
 import GroupHeading from "../GroupHeading";
 import { ArrowUpDown } from "../icons";
 import Notice from "../Notice";
 import WordsField from "./fields/WordsField";
-import { counted } from "./words";
 
 /** `newerVersion` is the number of a version that was saved after this draft began. */
 export default function OutlineHeader({
@@ -16,7 +16,7 @@ export default function OutlineHeader({
 }) {
   const { rows } = field.value;
   return (
-    <View className="gap-4 pb-2">
+    <View className="gap-4">
       {unkept && (
         <Notice
           tone="red"
@@ -32,7 +32,7 @@ export default function OutlineHeader({
       )}
       <WordsField
         label="Checklist name"
-        placeholder="Weekly visit"
+        placeholder="Such as “Weekly visit”"
         field={field.at("name")}
       />
       {rows.length > 0 && (

@@ -38,7 +38,7 @@ function Note({ icon, text }) {
 function OutlineRow({ row, number, condition, fault, onOpen, onAddTo }) {
   const name = rowName(row);
   if (row.type === "loose")
-    return <GroupHeading title={name} className="pb-2 pt-4" />;
+    return <GroupHeading title={name} className="mt-4" />;
 
   const notes = [
     row.repeat && (
@@ -57,36 +57,36 @@ function OutlineRow({ row, number, condition, fault, onOpen, onAddTo }) {
     onPress: () => onOpen(row.id),
     children: notes.length > 0 && notes,
   };
+  if (number) {
+    return (
+      <Card flush>
+        <Row
+          {...shared}
+          label={`Step ${number}: ${name}`}
+          badge={number}
+          tone={fault && "red"}
+          subtitle={stepSummary(row)}
+          trailing={null}
+        />
+      </Card>
+    );
+  }
   return (
-    <View className={number ? "pb-2" : "pb-2 pt-4"}>
-      {number ? (
-        <Card flush>
-          <Row
-            {...shared}
-            label={`Step ${number}: ${name}`}
-            badge={number}
-            tone={fault && "red"}
-            subtitle={stepSummary(row)}
+    <Card flush tone="neutral" className="mt-2">
+      <Row
+        {...shared}
+        label={`Section: ${name}`}
+        subtitle="Section"
+        actions={
+          <IconButton
+            variant="main"
+            icon={Plus}
+            label={`Add a step to ${name}`}
+            onPress={() => onAddTo(row.id)}
           />
-        </Card>
-      ) : (
-        <Card flush tone="neutral">
-          <Row
-            {...shared}
-            label={`Section: ${name}`}
-            subtitle="Section"
-            actions={
-              <IconButton
-                variant="main"
-                icon={Plus}
-                label={`Add a step to ${name}`}
-                onPress={() => onAddTo(row.id)}
-              />
-            }
-          />
-        </Card>
-      )}
-    </View>
+        }
+      />
+    </Card>
   );
 }
 

@@ -28,6 +28,15 @@ function titleOf(line) {
   return `${place}: ${rowName(line.row)}`;
 }
 
+/** Six ranges that lean on one deleted step are one thing to mend. */
+function withoutRepeats(problems) {
+  const seen = new Set();
+  return problems.filter(({ rowId, path, reason }) => {
+    const name = [rowId, path[0], reason].join();
+    return !seen.has(name) && seen.add(name);
+  });
+}
+
 /** Each refusal leads to the place where it is mended. */
 export default function ProblemsSheet({
   title,
@@ -37,13 +46,17 @@ export default function ProblemsSheet({
   onClose,
 }) {
   const outline = outlineOf(draft);
+  const placeOf = ({ rowId }) =>
+    titleOf(outline.find(({ id }) => id === rowId));
+  const distinct = withoutRepeats(problems);
   return (
     <Sheet visible title={title} onClose={onClose}>
       <RowGroup>
-        {problems.slice(0, MOST_SHOWN).map((problem, index) => (
+        {distinct.slice(0, MOST_SHOWN).map((problem, index) => (
           <Row
             key={index}
-            title={titleOf(outline.find(({ id }) => id === problem.rowId))}
+            title={placeOf(problem)}
+            label={`${placeOf(problem)}. ${problem.reason}`}
             subtitle={
               topicAt(problem.path)?.title ?? FIELD_NAMES[problem.path[0]]
             }
@@ -53,9 +66,9 @@ export default function ProblemsSheet({
           </Row>
         ))}
       </RowGroup>
-      {problems.length > MOST_SHOWN && (
+      {distinct.length > MOST_SHOWN && (
         <Text tone="soft" className="text-center">
-          And {problems.length - MOST_SHOWN} more.
+          And {distinct.length - MOST_SHOWN} more.
         </Text>
       )}
     </Sheet>

@@ -17,7 +17,7 @@ const productForm = (product) => (
     <WordsField label="Product name" field={product.at("name")} />
     <WordsField
       label="Measured in"
-      placeholder="fl oz, lb, bags"
+      placeholder="Such as fl oz or lb"
       autoCapitalize="none"
       autoCorrect={false}
       field={product.at("unit")}

@@ -17,7 +17,7 @@ export default function ReadingFields({ editor, field }) {
     <>
       <WordsField
         label="Unit"
-        placeholder="ppm, psi, °F, in"
+        placeholder="Such as ppm, psi or °F"
         autoCapitalize="none"
         autoCorrect={false}
         field={field.at("unit")}

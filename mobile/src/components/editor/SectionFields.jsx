@@ -37,7 +37,7 @@ function RepeatFields({ editor: { draft, others, newId }, field }) {
         <>
           <WordsField
             label="What is one called?"
-            placeholder="Flower bed"
+            placeholder="Such as “Flower bed”"
             field={field.at("noun")}
           />
           <LineList
@@ -59,7 +59,7 @@ export default function SectionFields({ editor, field, onDetailsLayout }) {
     <>
       <WordsField
         label="Section title"
-        placeholder="Before you leave"
+        placeholder="Such as “Before you leave”"
         autoFocus={editor.row.title === ""}
         field={field.at("title")}
       />

@@ -36,7 +36,7 @@ export default function StepFields({ editor, field, onDetailsLayout }) {
     <>
       <WordsField
         label="Label"
-        placeholder={stepTypes[row.type].example}
+        placeholder={`Such as “${stepTypes[row.type].example}”`}
         autoFocus={row.label === ""}
         field={field.at("label")}
       />

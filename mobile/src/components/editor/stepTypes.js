@@ -11,18 +11,18 @@ import {
 export const stepTypes = {
   check: { icon: CircleCheck, label: "Yes or no", example: "Gate latched?" },
   reading: { icon: Gauge, label: "Reading", example: "Filter pressure" },
-  choice: { icon: List, label: "Choice", example: "How does the water look?" },
+  choice: { icon: List, label: "Choice", example: "Filter type" },
   photo: { icon: Camera, label: "Photo", example: "After photo" },
-  note: { icon: StickyNote, label: "Note", example: "Notes for the office" },
+  note: { icon: StickyNote, label: "Note", example: "Repairs needed" },
   materials: {
     icon: FlaskConical,
     label: "Materials",
-    example: "Products applied",
+    example: "Products used",
   },
   signature: {
     icon: Signature,
     label: "Signature",
-    example: "Customer's sign-off",
+    example: "Sign-off",
   },
 };
 

@@ -1,7 +1,5 @@
 import { formatRange, typedNumber } from "@rules";
-
-export const counted = (count, noun) =>
-  `${count} ${noun}${count === 1 ? "" : "s"}`;
+import { counted } from "@/utils/counted";
 
 export const listOrNone = (values) =>
   values.filter((value) => value !== "").join(", ") || "None";

@@ -22,14 +22,15 @@ function createControls({ latest, view, lift, setDrag }) {
 
   function scrollBy(distance, animated) {
     const furthest = Math.max(0, view.contentHeight - view.height);
-    view.offset = clamp(view.offset + distance, 0, furthest);
-    latest.current.scrollRef.current?.scrollTo({ y: view.offset, animated });
+    const y = clamp(view.offset + distance, 0, furthest);
+    latest.current.scrollRef.current?.scrollTo({ y, animated });
+    return y;
   }
 
   function follow() {
     const { items, pitch } = latest.current;
     const speed = scrollSpeed(held, pitch, view.height);
-    if (speed !== 0) scrollBy(speed, false);
+    if (speed !== 0) view.offset = scrollBy(speed, false);
     const travelled = held.pull + view.offset - held.startOffset;
     const top = clamp(held.startTop + travelled, 0, (items.length - 1) * pitch);
     lift.set(top);

@@ -1,5 +1,5 @@
+import { counted } from "@/utils/counted";
 import Button from "../Button";
-import { counted } from "../editor/words";
 import IconButton from "../IconButton";
 import { Ellipsis, Pencil } from "../icons";
 import Row from "../Row";

@@ -1,15 +1,13 @@
 import {
   addRow,
-  blankSection,
-  blankStep,
+  blankRow,
   contentOfDraft,
   draftOf,
   draftProblems,
   rowWithSteps,
   saveTheSame,
-  withType,
 } from "@rules";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { View } from "react-native";
 import Button from "@/components/Button";
 import AddRowSheet from "@/components/editor/AddRowSheet";
@@ -20,8 +18,7 @@ import OutlineHeader from "@/components/editor/OutlineHeader";
 import ProblemsSheet from "@/components/editor/ProblemsSheet";
 import RecordSheet from "@/components/editor/RecordSheet";
 import useOutlineProblems from "@/components/editor/useOutlineProblems";
-import IconButton from "@/components/IconButton";
-import { Play, Plus } from "@/components/icons";
+import { Plus } from "@/components/icons";
 import Screen from "@/components/Screen";
 import useDiscardGuard from "@/components/useDiscardGuard";
 import { messageOf, newId } from "@/stores/data";
@@ -29,27 +26,16 @@ import {
   dropDraft,
   editDraft,
   saveOpenDraft,
+  useDraftChanged,
   useEditor,
   useOpenDraft,
   useSavedTemplates,
 } from "@/stores/templateEditor";
 import toast from "@/utils/toast";
 
-const blankRow = (type) =>
-  type === "section"
-    ? blankSection(newId())
-    : withType(blankStep(type, newId()), type, newId);
-
-function useChanged(draft) {
-  const opening = useEditor((state) => state.opening);
-  const changed = useMemo(
-    () => !opening || !saveTheSame(draft, opening),
-    [draft, opening],
-  );
-  useEffect(() => {
-    if (!changed && draft !== opening) dropDraft();
-  }, [changed, draft, opening]);
-  return changed;
+function statusWords({ changed, keeping, current }) {
+  if (changed) return keeping === "kept" ? "Draft kept" : "Draft";
+  return current ? `Version ${current.version}` : "Not saved yet";
 }
 
 export default function TemplateEditorScreen({ navigation }) {
@@ -57,12 +43,12 @@ export default function TemplateEditorScreen({ navigation }) {
   const baseVersionId = useEditor((state) => state.baseVersionId);
   const keeping = useEditor((state) => state.keeping);
   const { current, others, loading } = useSavedTemplates();
-  const changed = useChanged(draft);
+  const changed = useDraftChanged(draft);
   const { allowLeaving, discardDialog } = useDiscardGuard(changed, dropDraft);
   const [sheet, setSheet] = useState(null);
   const [wasRefused, setWasRefused] = useState(false);
   const [saving, setSaving] = useState(false);
-  const listRef = useRef(null);
+  const scrollRef = useRef(null);
   const problems = useOutlineProblems(draft, others, wasRefused);
   const field = fieldOf({
     holder: draft,
@@ -82,11 +68,11 @@ export default function TemplateEditorScreen({ navigation }) {
 
   function add(type) {
     const { sectionId } = sheet.add;
-    const row = blankRow(type);
+    const row = blankRow(type, newId);
     const afterId = sectionId && rowWithSteps(draft, sectionId).at(-1).id;
     closeSheet();
     editDraft((latest) => addRow(latest, row, afterId));
-    if (!sectionId) listRef.current.scrollToEnd({ animated: false });
+    if (!sectionId) scrollRef.current.scrollToEnd({ animated: false });
     openRow(row.id, { isNew: true });
   }
 
@@ -103,7 +89,7 @@ export default function TemplateEditorScreen({ navigation }) {
     if (rowId && path.length > 0) openRow(rowId, { faultAt: path });
     else if (rowId || path[0] === "steps") addTo(rowId);
     else if (path[0] === "keepYears") setSheet({ record: true });
-    else listRef.current.scrollToTop({ animated: true });
+    else scrollRef.current.scrollTo({ y: 0 });
   }
 
   async function save() {
@@ -129,18 +115,11 @@ export default function TemplateEditorScreen({ navigation }) {
   const isBehind = current && !saving && current.versionId !== baseVersionId;
   return (
     <Screen
-      scroll={false}
+      scrollRef={scrollRef}
       title={baseVersionId ? "Edit checklist" : "New checklist"}
       subtitle={statusWords({ changed, keeping, current })}
       onBack={navigation.goBack}
-      right={
-        <IconButton
-          variant="bar"
-          icon={Play}
-          label="Preview"
-          onPress={preview}
-        />
-      }
+      right={<Button variant="quiet" title="Preview" onPress={preview} />}
       footer={
         <View className="flex-row gap-2">
           <Button
@@ -160,31 +139,25 @@ export default function TemplateEditorScreen({ navigation }) {
         </View>
       }
     >
+      <OutlineHeader
+        field={field}
+        newerVersion={isBehind ? current.version : null}
+        unkept={keeping === "failed"}
+        onReorder={() => navigation.navigate("TemplateOrder")}
+      />
       <Outline
         rows={draft.rows}
         problems={problems.ofRows}
-        listRef={listRef}
         onOpen={openRow}
         onAddTo={addTo}
-        header={
-          <OutlineHeader
-            field={field}
-            newerVersion={isBehind ? current.version : null}
-            unkept={keeping === "failed"}
-            onReorder={() => navigation.navigate("TemplateOrder")}
-          />
-        }
-        footer={
-          <OutlineFooter
-            field={field}
-            onRecord={() => setSheet({ record: true })}
-          />
-        }
+      />
+      <OutlineFooter
+        field={field}
+        onRecord={() => setSheet({ record: true })}
       />
       {sheet?.add && (
         <AddRowSheet
-          title="Add"
-          offersSection={!sheet.add.sectionId}
+          section={draft.rows.find(({ id }) => id === sheet.add.sectionId)}
           onPick={add}
           onClose={closeSheet}
         />
@@ -203,9 +176,4 @@ export default function TemplateEditorScreen({ navigation }) {
       {discardDialog}
     </Screen>
   );
-}
-
-function statusWords({ changed, keeping, current }) {
-  if (changed) return keeping === "kept" ? "Draft kept on this phone" : "Draft";
-  return current ? `Version ${current.version}` : "Not saved yet";
 }

@@ -10,12 +10,12 @@ import { useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 import Button from "@/components/Button";
 import Choice from "@/components/Choice";
-import { counted } from "@/components/editor/words";
 import ReorderList from "@/components/ReorderList";
 import Screen from "@/components/Screen";
 import Text from "@/components/Text";
 import { newId } from "@/stores/data";
 import { editDraft, useOpenDraft } from "@/stores/templateEditor";
+import { counted } from "@/utils/counted";
 
 const MODES = [
   { value: "steps", label: "Steps" },

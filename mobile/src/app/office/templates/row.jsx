@@ -21,7 +21,6 @@ import {
   useOpenDraft,
   useSavedTemplates,
 } from "@/stores/templateEditor";
-import toast from "@/utils/toast";
 
 const AT_THE_TOP = ["label", "title"];
 
@@ -87,7 +86,6 @@ export default function TemplateRowScreen({ navigation, route }) {
     const copy = duplicateRow(draft, rowId, newId);
     editDraft(() => copy.draft);
     navigation.replace("TemplateRow", { rowId: copy.id });
-    toast("This is the copy");
   }
 
   function remove({ keepSteps }) {

@@ -1,11 +1,11 @@
 import { comesFromStarter, starters, TRADE_LABELS, TRADES } from "@rules";
-import { counted } from "@/components/editor/words";
 import Row from "@/components/Row";
 import RowGroup from "@/components/RowGroup";
 import Screen from "@/components/Screen";
 import StatusPill from "@/components/StatusPill";
 import Text from "@/components/Text";
 import { openStarter, useTemplates } from "@/stores/templateEditor";
+import { counted } from "@/utils/counted";
 
 const summary = ({ steps, sections }) =>
   `${counted(steps.length, "step")}: ${sections.map(({ title }) => title).join(", ")}`;

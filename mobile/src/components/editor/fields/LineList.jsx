@@ -33,7 +33,6 @@ export default function LineList({
               hideLabel
               className="flex-1"
               label={`${noun} ${number}`}
-              placeholder={`${noun} ${number}`}
               autoFocus={hasAdded}
               field={part ? entry.at(part) : entry}
             />

@@ -2,7 +2,6 @@ import { View } from "react-native";
 import Labelled from "../../Labelled";
 import NumberField from "./NumberField";
 
-/** Two ends side by side. Their error goes beneath both, where it has room. */
 export default function RangeFields({
   low,
   high,
@@ -10,18 +9,10 @@ export default function RangeFields({
   hint,
 }) {
   return (
-    <Labelled hint={hint} error={low.error ?? high.error}>
+    <Labelled hint={hint}>
       <View className="flex-row gap-2">
-        {[low, high].map((field, index) => (
-          <NumberField
-            key={labels[index]}
-            className="flex-1"
-            label={labels[index]}
-            field={field}
-            error={undefined}
-            aria-invalid={Boolean(field.error)}
-          />
-        ))}
+        <NumberField className="flex-1" label={labels[0]} field={low} />
+        <NumberField className="flex-1" label={labels[1]} field={high} />
       </View>
     </Labelled>
   );

@@ -7,7 +7,7 @@ export const canBeTested = (step) => opsOffered(step).length > 0;
 
 function Answer({ step, field }) {
   if (step.type === "reading") {
-    const label = step.unit ? `Number, in ${step.unit}` : "Number";
+    const label = step.unit ? `Number (${step.unit})` : "Number";
     const isNumber = typeof field.value === "number" || field.value?.typed;
     const value = isNumber ? field.value : null;
     return <NumberField label={label} field={{ ...field, value }} />;

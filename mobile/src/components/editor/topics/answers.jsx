@@ -48,14 +48,12 @@ export const problemOptions = {
       options={row.options.map(({ id, label }) => ({ value: id, label }))}
       value={problemsAmong(row.options).map(({ id }) => id)}
       onChange={(ids) =>
-        field
-          .at("options")
-          .set(
-            row.options.map((each) => ({
-              ...each,
-              problem: ids.includes(each.id),
-            })),
-          )
+        field.at("options").set(
+          row.options.map((each) => ({
+            ...each,
+            problem: ids.includes(each.id),
+          })),
+        )
       }
     />
   ),
