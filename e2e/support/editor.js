@@ -41,7 +41,9 @@ export function editorOn(phone) {
       const { x, y, width, height } = await grip.boundingBox();
       const { mouse } = phone.page;
       await mouse.down();
-      await mouse.move(x + width / 2, y + height / 2 + rows * 80, { steps: 8 });
+      await mouse.move(x + width / 2, y + height / 2 + rows * 80, {
+        steps: 16,
+      });
       await whileHeld?.();
       await mouse.up();
     },
