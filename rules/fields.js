@@ -30,7 +30,8 @@ export const clockTime = z.iso.time({
 /** Always comes out in UTC with milliseconds, so instants sort as text. */
 export const instant = z.iso
   .datetime({ offset: true, error: "Expected an ISO 8601 date and time" })
-  .overwrite((value) => new Date(value).toJSON() ?? value);
+  .overwrite((value) => new Date(value).toJSON() ?? value)
+  .regex(/^[^+-]/, "Expected a year from 0000 to 9999");
 
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);

@@ -8,6 +8,10 @@ export const derivedId = (...words) => v5(words.join("/"), NAMESPACE);
 export const visitId = ({ jobId, run, userId }) =>
   derivedId("visit", jobId, run, userId);
 
+/** Part names that differ only in case or spacing name one part. */
+export const comparablePartName = (name) =>
+  name.toLowerCase().replace(/\s+/g, "");
+
 /** Two workers who each add "Spa" while offline have added the same part. */
 export const partId = ({ siteId, kind, name }) =>
-  derivedId("part", siteId, kind, name.toLowerCase().replace(/\s+/g, ""));
+  derivedId("part", siteId, kind, comparablePartName(name));

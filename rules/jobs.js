@@ -33,6 +33,11 @@ export const UNWORKED = {
 export const isFinished = ({ status }) =>
   status === "completed" || status === "skipped";
 
+/** Whether a job's change is work done on it, which belongs to a visit. */
+export const isTransition = (change) =>
+  (change.status && change.status !== "scheduled") ||
+  POSITION_FIELDS.some((field) => change[field]);
+
 const rank = (status) => JOB_STATUSES.indexOf(status);
 
 /** Within a run a status only rises, whichever phone reports first. */

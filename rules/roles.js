@@ -1,5 +1,3 @@
-export const ROLES = ["owner", "dispatcher", "worker"];
-
 export const isOffice = (role) => role === "owner" || role === "dispatcher";
 
 const OFFICE_ENTITIES = ["customer", "site", "template", "siteFact", "visit"];

@@ -1,4 +1,5 @@
 export { answerValue } from "./answers.js";
+export { takesPictures } from "./answers.js";
 export { CALCULATIONS } from "./calculations.js";
 export { CHEMICALS } from "./chemicals.js";
 export { CONDITION_OPS } from "./conditions.js";

@@ -1,10 +1,9 @@
 // The item on which a worker says which pools, zones or rooms a site has.
-
-const comparable = (name) => name.toLowerCase().replace(/\s+/g, "");
+import { comparablePartName } from "../ids.js";
 
 function isUnusedAmong(parts) {
-  const used = new Set(parts.map(({ name }) => comparable(name)));
-  return (name) => !used.has(comparable(name));
+  const used = new Set(parts.map(({ name }) => comparablePartName(name)));
+  return (name) => !used.has(comparablePartName(name));
 }
 
 /** A step of its own type, so that every item can be handled by its step. */

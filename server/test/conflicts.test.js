@@ -2,12 +2,13 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
 import { companyForEachTest } from "./support/company.js";
-import { ok } from "./support/server.js";
+import { ok, startCompany } from "./support/server.js";
 import {
   addSite,
   answer,
   complete,
   item,
+  outcomes,
   pull,
   push,
   pushAll,
@@ -15,8 +16,6 @@ import {
   skip,
   start,
 } from "./support/work.js";
-
-const outcomes = (results) => results.map(({ status, code }) => code ?? status);
 
 describe("conflicts", () => {
   const company = companyForEachTest();
@@ -221,39 +220,33 @@ describe("conflicts", () => {
     assert.equal(late.status, "rejected");
   });
 
-  test("a completed record stands, and a later answer is kept beside it", async () => {
-    const job = await scheduleJob(company);
-    const id = randomUUID();
-    await pushAll(company.worker, [
-      answer(job, "pH", { numberValue: 8.1 }, id),
-      complete(job),
+  test("a site added to a customer who was deleted meanwhile goes with them", async () => {
+    const { customerId } = await addSite(company.owner);
+    await pushAll(company.owner, [item("customer", customerId, {}, "delete")]);
+    await pushAll(company.dispatcher, [
+      item("site", randomUUID(), { customerId, address: "3 Reed Lane" }),
     ]);
-    const recordedAt = new Date(Date.now() + 60_000).toISOString();
-    const results = await push(company.worker, [
-      answer(job, "pH", { numberValue: 7.4, recordedAt }, id),
-    ]);
-    assert.deepEqual(outcomes(results), ["after_completion"]);
-
-    const seen = await office();
-    assert.deepEqual(
-      seen.results.map(({ numberValue, late }) => [numberValue, late]).sort(),
-      [
-        [7.4, true],
-        [8.1, false],
-      ],
-    );
-    assert.equal(seen.visits[0].flags[0].kind, "outOfRange");
+    assert.deepEqual((await office()).sites, []);
   });
 
-  test("something new puts a reviewed visit back before the office", async () => {
+  test("a replayed conflict shows no job that the sender never held", async () => {
+    const { worker, owner, server } = company;
     const job = await scheduleJob(company);
-    await pushAll(company.worker, [complete(job)]);
-    const [visit] = (await office()).visits;
-    const reviewedAt = new Date().toISOString();
-    await pushAll(company.owner, [item("visit", visit.id, { reviewedAt })]);
-    assert.equal((await office()).visits[0].reviewedAt, reviewedAt);
-
-    await pushAll(company.worker, [answer(job, "pH", { numberValue: 9 })]);
-    assert.equal((await office()).visits[0].reviewedAt, null);
+    await edit(job, { routeOrder: 4 });
+    const sent = start(job, { version: 1 });
+    await pushAll(worker, [sent]);
+    const jobs = [
+      job,
+      await scheduleJob(company, { worker: owner }),
+      await scheduleJob(await startCompany(server)),
+    ];
+    const results = await push(
+      worker,
+      jobs.map(({ id }) => ({ ...sent, entityId: id })),
+    );
+    assert.deepEqual(
+      results.map((result) => result.job?.id),
+      [job.id, undefined, undefined],
+    );
   });
 });

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
 import { dayAfter } from "../../rules/index.js";
+import { decodeCursor, encodeCursor } from "../services/pull/cursor.js";
 import { companyForEachTest } from "./support/company.js";
 import { ok, refused, startCompany } from "./support/server.js";
 import {
@@ -202,5 +203,14 @@ describe("pull", () => {
       [old.results[0].numberValue, old.customers[0].name],
       [7.4, "Ada Marsh"],
     );
+  });
+
+  test("a cursor that names another day does not move the window there", async () => {
+    const { worker } = company;
+    await scheduleJob(company, { date: inDays(-60) });
+    const { scope, held } = decodeCursor((await pull(worker)).cursor);
+    const since = encodeCursor({ scope, goal: { ...held, day: inDays(-60) } });
+    const seen = await pull(worker, { since });
+    assert.deepEqual([seen.pages[0].reset, seen.customers], [true, []]);
   });
 });

@@ -270,4 +270,13 @@ describe("push", () => {
       [assigneeId, company.worker.user.id],
     );
   });
+
+  test("a time that would not sort as text is refused", async () => {
+    const job = await scheduleJob(company);
+    const results = await push(company.worker, [
+      start(job, { startedAt: "9999-12-31T23:59:59-05:00" }),
+      start(job, { startedAt: "0000-01-01T00:00:00+01:00" }),
+    ]);
+    for (const { message } of results) assert.match(message, /^startedAt/);
+  });
 });

@@ -67,7 +67,11 @@ export async function pullChanges({ db, now }, caller, { since, today }) {
   const role = isOffice(membership.role) ? "office" : "worker";
   const scope = `${role} ${membership.id.slice(-12)}`;
   const sent = since ? decodeCursor(since) : null;
-  const usable = sent?.scope === scope && (sent.goal ?? sent.held)?.rev <= rev;
+  const usable =
+    sent?.scope === scope &&
+    (sent.goal ?? sent.held)?.rev <= rev &&
+    // The goal's day decides which customers are in view.
+    (!sent.goal || believableDay(sent.goal.day, now()) === sent.goal.day);
   const cursor = usable ? sent : { scope };
 
   const { held } = cursor;

@@ -1,11 +1,14 @@
 // Answers and photos, each filed under its sender's own visit.
+import { isDeepStrictEqual } from "node:util";
 import {
   answerFields,
   derivedId,
   LIMITS,
   pickFields,
+  takesPictures,
 } from "../../../rules/index.js";
 import { deletePhotoBytes } from "../../queries/photos.js";
+import { withDefaultPart } from "./defaultPart.js";
 import { invalid, Rejected } from "./verdicts.js";
 import { conflictsOf, saveVisit, visitFor, withConflicts } from "./visits.js";
 
@@ -14,7 +17,7 @@ const ANSWER_FIELDS = Object.keys(answerFields);
 const sameSlot = (a, b) => a.stepId === b.stepId && a.partId === b.partId;
 
 /**
- * Where an item belongs: {job, visit, step, slot, stored}. A delete may name
+ * Where an item belongs: {job, visit, slot, stored}. A delete may name
  * only its row; null if the server has never heard of that row.
  */
 async function placeOf(push, table, { entityId, op, payload }) {
@@ -39,6 +42,9 @@ async function placeOf(push, table, { entityId, op, payload }) {
   );
   const step = content.steps.find(({ id }) => id === stepId);
   if (!step) throw invalid("stepId: the job's checklist has no such step.");
+  if (table === "photos" && op === "upsert" && !takesPictures(step)) {
+    throw invalid(`stepId: "${step.label}" takes no photos.`);
+  }
 
   // An id that is taken by another visit's answer never replaces that answer.
   let id = entityId;
@@ -48,8 +54,13 @@ async function placeOf(push, table, { entityId, op, payload }) {
     id = derivedId(entityId, visit.id);
     stored = await rows.find(table, id);
   }
-  const slot = { id, visitId: visit.id, jobId, stepId, partId };
-  return { job, visit, step, slot, stored };
+  const section = content.sections.find(({ id }) => id === step.sectionId);
+  const filed =
+    section?.repeat && !partId
+      ? await withDefaultPart(push, visit, section.repeat)
+      : { visit, partId };
+  const slot = { id, visitId: visit.id, jobId, stepId, partId: filed.partId };
+  return { job, visit: filed.visit, slot, stored };
 }
 
 async function touchVisit(push, { job, visit }, late) {
@@ -68,27 +79,45 @@ async function othersInSlot(rows, table, slot) {
   );
 }
 
+/** Whether an answer would change a completed record, whatever time it claims. */
+async function isLate({ rows, sender }, { visit, slot }, recordedAt) {
+  if (visit.status !== "completed") return false;
+  if (sender.removed && visit.isRecord) return true;
+  const standing = await othersInSlot(rows, "results", slot);
+  return (
+    standing.length > 0 &&
+    (isAfterCompletion(visit, recordedAt) ||
+      standing.every((row) => row.recordedAt <= recordedAt))
+  );
+}
+
 export async function applyResult(push, item) {
   const { rows, sender, now } = push;
   const place = await placeOf(push, "results", item);
   if (!place) return;
-  const { visit, slot, stored } = place;
-  const { recordedAt = now } = item.payload;
+  const { slot, stored } = place;
+  const { recordedAt = now, partId = null } = item.payload;
   const clears = item.op === "delete";
+  const answer = clears ? {} : pickFields(item.payload, ANSWER_FIELDS);
   // A request that timed out can arrive after the one that replaced it.
   if (item.payload.recordedAt && stored?.recordedAt > recordedAt) return;
+  const isRepeat =
+    !clears &&
+    stored?.recordedAt === recordedAt &&
+    sameSlot(stored, slot) &&
+    isDeepStrictEqual(stored.answer, answer);
+  if (isRepeat) return;
 
-  const late =
-    isAfterCompletion(visit, recordedAt) &&
-    (await othersInSlot(rows, "results", slot)).length > 0;
+  const late = await isLate(push, place, recordedAt);
+  const isAsSent = !late && slot.id === item.entityId && slot.partId === partId;
   const result = {
     ...slot,
-    answer: clears ? {} : pickFields(item.payload, ANSWER_FIELDS),
+    answer,
     outOfRange: false,
     late,
     recordedAt,
     deletedAt: clears ? now : null,
-    writtenBy: slot.id === item.entityId && !late ? sender.sessionId : null,
+    writtenBy: isAsSent ? sender.sessionId : null,
   };
   if (late && stored && !stored.late) {
     // The sender's phone has replaced its copy of the answer that stands.
@@ -103,7 +132,7 @@ export async function applyPhoto(push, item) {
   const { rows, now } = push;
   const place = await placeOf(push, "photos", item);
   if (!place || place.stored?.deletedAt) return;
-  const { visit, step, slot, stored } = place;
+  const { visit, slot, stored } = place;
 
   if (item.op === "delete") {
     const late = Boolean(stored) && visit.status === "completed";
@@ -116,9 +145,6 @@ export async function applyPhoto(push, item) {
     return touchVisit(push, place, late);
   }
 
-  if (step.type !== "photo" && step.type !== "signature") {
-    throw invalid(`stepId: "${step.label}" takes no photos.`);
-  }
   if (stored) return;
   const taken = await othersInSlot(rows, "photos", slot);
   if (taken.length >= LIMITS.photosPerStep) {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { laneOf, mayPush, PAYLOADS, uuid } from "../../../rules/index.js";
+import { heldAmong } from "../../queries/holders.js";
 import { findReceipts, insertReceipts } from "../../queries/receipts.js";
 import { inRevision } from "../../queries/revisions.js";
 import { senderOf } from "../sender.js";
@@ -85,10 +86,22 @@ async function applyInOrder(push, entries, receipts) {
 
 async function attachConflictingJobs({ rows, sender }, entries) {
   if (sender.removed) return;
-  for (const { item, outcome } of entries) {
-    if (item.entity === "job" && outcome.status === "conflict") {
-      const job = await rows.find("jobs", item.entityId);
-      if (job) outcome.job = jobView(job);
+  const conflicting = entries.filter(
+    ({ item, outcome }) =>
+      item.entity === "job" && outcome.status === "conflict",
+  );
+  // A receipt vouches for an item's id, and not for the job that a replay names.
+  const readable = await heldAmong(
+    rows.trx,
+    {
+      workspaceId: sender.workspaceId,
+      userId: sender.office ? undefined : sender.userId,
+    },
+    conflicting.map(({ item }) => item.entityId),
+  );
+  for (const { item, outcome } of conflicting) {
+    if (readable.has(item.entityId)) {
+      outcome.job = jobView(await rows.find("jobs", item.entityId));
     }
   }
 }

@@ -2,6 +2,7 @@ import {
   applyJobChange,
   derivedId,
   isFinished,
+  isTransition,
   jobSchema,
   MERGED,
   OFFICE_JOB_FIELDS,
@@ -20,10 +21,6 @@ const ROUTE_FIELDS = [...OFFICE_JOB_FIELDS, "run", "deletedAt"];
 const differs = (before, after, fields) =>
   fields.some((field) => (before?.[field] ?? null) !== (after[field] ?? null));
 
-const isTransition = (change) =>
-  (change.status && change.status !== "scheduled") ||
-  POSITION_FIELDS.some((field) => change[field]);
-
 const lastVersionByOthers = (job, userId) =>
   job.changedBy === userId ? job.othersVersion : job.version;
 
@@ -34,6 +31,24 @@ function runOf(job, { run, version, status }) {
   const sawAt = status === "scheduled" ? job.version : job.runVersion;
   if (version === undefined || version >= sawAt) return job.run;
   return status === "scheduled" ? 0 : Math.max(1, job.run - 1);
+}
+
+/**
+ * A client may send back a whole row to change one field. The status and the
+ * version id that it only read are no changes, and must not reopen or work the job.
+ */
+function withoutCopiedFields({ userId }, stored, payload) {
+  const { status, siteId, assigneeId, version } = payload;
+  if (!(stored && status && siteId && assigneeId)) return payload;
+  const change = { ...payload };
+  const isOwnWork = assigneeId === userId && isTransition(payload);
+  if (status === stored.status || (version < stored.version && !isOwnWork)) {
+    delete change.status;
+  }
+  if (payload.templateVersionId === stored.templateVersionId) {
+    delete change.templateVersionId;
+  }
+  return change;
 }
 
 async function namedVersion(rows, templateId, fields) {
@@ -141,9 +156,8 @@ async function applyTransition(push, job, payload) {
   return conflict;
 }
 
-export async function applyJob(push, item) {
+export async function applyJob(push, { entityId, op, payload: sent }) {
   const { rows, sender, now } = push;
-  const { entityId, op, payload } = item;
   const stored = await rows.find("jobs", entityId);
   if (op === "delete") {
     if (stored && !stored.deletedAt) {
@@ -151,6 +165,9 @@ export async function applyJob(push, item) {
     }
     return;
   }
+  const payload = sender.office
+    ? withoutCopiedFields(sender, stored, sent)
+    : sent;
   if (!sender.office && !isTransition(payload)) {
     throw new Rejected(
       "forbidden",
@@ -167,7 +184,7 @@ export async function applyJob(push, item) {
 
   // A worker's copy of the office's fields is passed over: the office's win.
   const job = sender.office
-    ? await applyOfficeFields(push, stored, item)
+    ? await applyOfficeFields(push, stored, { entityId, payload })
     : stored;
   const conflict = isTransition(payload)
     ? await applyTransition(push, job, payload)

@@ -52,7 +52,9 @@ export async function applySite(push, item) {
   const stored = await rows.find("sites", site.id);
   const needsPin = item.payload.address && site.lat == null;
   const pin = needsPin ? await findPin(rows.trx, site.address) : null;
-  rows.put("sites", { ...site, ...pin, updatedAt: now });
+  // Whichever arrives first, a deleted customer is left with no sites.
+  const deletedAt = site.deletedAt ?? customer.deletedAt ?? null;
+  rows.put("sites", { ...site, ...pin, deletedAt, updatedAt: now });
   // Workers with a job at the site have not been sent its new customer.
   if (stored && stored.customerId !== customer.id) {
     rows.resend("customers", customer);

@@ -1,5 +1,6 @@
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
 import {
-  derivedId,
   templateContentSchema,
   templateProblems,
 } from "../../../rules/index.js";
@@ -29,10 +30,11 @@ export async function addVersion({ rows, now }, { id, versionId, content }) {
   });
 }
 
-export async function applyTemplate(push, { id, entityId, op, payload }) {
+export async function applyTemplate(push, { entityId, op, payload }) {
   const { rows } = push;
+  const freshId = randomUUID();
   const {
-    versionId = derivedId("templateVersion", id),
+    versionId = freshId,
     archived = op === "delete" ? true : undefined,
     ...draft
   } = payload;
@@ -48,7 +50,11 @@ export async function applyTemplate(push, { id, entityId, op, payload }) {
     if (taken && taken.templateId !== entityId) {
       throw invalid("versionId: this names another checklist's version.");
     }
-    if (!taken) await addVersion(push, { id: entityId, versionId, content });
+    // An edited copy of a downloaded row still names the version it was read as.
+    if (!isDeepStrictEqual(taken?.content, content)) {
+      const unused = taken ? freshId : versionId;
+      await addVersion(push, { id: entityId, versionId: unused, content });
+    }
   }
 
   const current = await newestVersion(rows, entityId);

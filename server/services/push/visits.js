@@ -85,6 +85,7 @@ export async function recordTransition(push, job, before, change) {
   const counts = !push.sender.removed && visit.run === job.run;
 
   if (finishes) visit.finishReceivedAt = push.now;
+  if (finishes && visit.status === "skipped") visit.reviewedAt = null;
   if (finishes && counts && raisesStatus(job, change)) {
     await supersedeRecords(push, job);
     visit.isRecord = true;

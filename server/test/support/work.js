@@ -18,6 +18,9 @@ export const item = (entity, entityId, payload, op = "upsert") => ({
 export const push = async (person, items) =>
   (await ok(person.post("/sync/push", { items }))).results;
 
+export const outcomes = (results) =>
+  results.map(({ status, code }) => code ?? status);
+
 /** Fails unless every item is stored. */
 export async function pushAll(person, items) {
   const results = await push(person, items);

@@ -4,9 +4,9 @@
 import {
   applyJobChange,
   applyVisitChange,
+  isTransition,
   latestMemory,
   memoryOfFact,
-  POSITION_FIELDS,
   UNWORKED,
   visitId,
 } from "../../../../rules/index.js";
@@ -27,10 +27,6 @@ const officeRecord = (table) => (item) => [
   },
 ];
 
-const isVisitChange = (change) =>
-  (change.status && change.status !== "scheduled") ||
-  POSITION_FIELDS.some((field) => change[field]);
-
 // `provisional` marks a finish that the site's memory does not reflect yet.
 function changedVisit(visit, change) {
   const next = applyVisitChange(visit, change);
@@ -46,7 +42,7 @@ function job(item, { userId, workspaceId }) {
     return applyJobChange(row ?? blank, payload);
   }
   const effects = [{ table: "jobs", id, apply: onJob }];
-  if (isVisitChange(payload)) {
+  if (isTransition(payload)) {
     effects.push({
       table: "visits",
       id: visitId({ jobId: id, run: payload.run, userId }),
