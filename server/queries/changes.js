@@ -81,8 +81,10 @@ const inWorkspace = (db, table, viewer) =>
 const paged = (table, column, query) => async (after, limit) => {
   const order = [`${table}.${column}`, `${table}.id`];
   const rows = await query
-    .$if(Boolean(after), (rest) =>
-      rest.where((eb) => eb(eb.refTuple(...order), ">", eb.tuple(...after))),
+    .$if(after?.[column] !== undefined, (rest) =>
+      rest.where((eb) =>
+        eb(eb.refTuple(...order), ">", eb.tuple(after[column], after.id)),
+      ),
     )
     .orderBy(order[0])
     .orderBy(order[1])
@@ -91,7 +93,7 @@ const paged = (table, column, query) => async (after, limit) => {
   const last = rows.at(-1);
   return {
     rows: WORK_TABLES[table] ? decodeRows(table, rows) : rows,
-    last: last && [last[column], last.id],
+    last: last && { [column]: last[column], id: last.id },
   };
 };
 

@@ -213,4 +213,12 @@ describe("pull", () => {
     const seen = await pull(worker, { since });
     assert.deepEqual([seen.pages[0].reset, seen.customers], [true, []]);
   });
+
+  test("a cursor whose place does not fit its list is no failure", async () => {
+    const { worker } = company;
+    const { scope, held } = decodeCursor((await pull(worker)).cursor);
+    const after = { date: today(), id: randomUUID() };
+    const since = encodeCursor({ scope, goal: held, list: 0, after });
+    assert.equal((await pull(worker, { since })).memberships.length, 1);
+  });
 });

@@ -11,7 +11,9 @@ const cursorSchema = z.object({
   held: pointSchema.optional(),
   goal: pointSchema.optional(),
   list: z.int32().min(0).optional(),
-  after: z.tuple([z.union([revision, day]), uuid]).optional(),
+  after: z
+    .object({ rev: revision.optional(), date: day.optional(), id: uuid })
+    .optional(),
 });
 
 export const encodeCursor = (cursor) =>
