@@ -4,13 +4,13 @@ import Card from "../Card";
 import { Plus } from "../icons";
 import Text from "../Text";
 
-export default function DoseCard({ suggestion, onTake }) {
+export default function DoseCard({ suggestion, number, count, onTake }) {
   const { row, working, caution } = suggestion;
   const amount = formatAmount(row.amount, row.unit);
   return (
     <Card role="group" aria-label={`Suggested: ${row.name}`}>
       <Text variant="heading">
-        Suggested: {amount} {row.name}
+        Suggested{count > 1 && ` ${number} of ${count}`}: {amount} {row.name}
       </Text>
       <Text tone="soft">{working}</Text>
       {caution && (

@@ -3,10 +3,11 @@ import { useState } from "react";
 import { View } from "react-native";
 import AccessNotes from "../AccessNotes";
 import Button from "../Button";
-import { SkipForward } from "../icons";
+import { MapPin, SkipForward } from "../icons";
 import RowGroup from "../RowGroup";
 import Sheet from "../Sheet";
 import SkipSheet from "../SkipSheet";
+import StatusPill from "../StatusPill";
 import Text from "../Text";
 import onFileIn from "./onFile";
 import StepRow from "./StepRow";
@@ -27,7 +28,11 @@ export default function Overview({ run, title, stop, onSkip, onClose }) {
         key={item.id}
         {...{ item, underPart }}
         onOpen={closing(actions.open)}
-      />
+      >
+        {item.id === run.place && (
+          <StatusPill tone="dark" icon={MapPin} text="You are here" />
+        )}
+      </StepRow>
     ));
 
   const footer = (
@@ -51,9 +56,10 @@ export default function Overview({ run, title, stop, onSkip, onClose }) {
     </View>
   );
   return (
-    <Sheet visible tall title={title} footer={footer} onClose={onClose}>
+    <Sheet visible tall title="All steps" footer={footer} onClose={onClose}>
       {stop && (
         <View className="gap-2">
+          <Text variant="strong">{title}</Text>
           <Text tone="soft">
             {[stop.site?.address, stop.customer?.notes]
               .filter(Boolean)

@@ -1,6 +1,11 @@
+import { View } from "react-native";
 import { Flag } from "../icons";
-import Notice from "../Notice";
+import StatusPill from "../StatusPill";
 
 export default function ProblemNotice() {
-  return <Notice tone="amber" icon={Flag} title="Flagged for the office" />;
+  return (
+    <View role="status" aria-live="polite">
+      <StatusPill tone="amber" icon={Flag} text="Flagged for the office" />
+    </View>
+  );
 }

@@ -16,6 +16,8 @@ function coloursFor(chosen, outside) {
 /** A reading's usual values. They are round and coloured, so as not to be taken for the pad's digits. */
 export default function QuickPicks({ picks, range, value, onPick }) {
   const rows = [picks.slice(0, IN_A_ROW), picks.slice(IN_A_ROW)];
+  const areShort = picks.every((pick) => formatNumber(pick).length <= 4);
+  const variant = areShort ? "heading" : "strong";
   return (
     <View role="radiogroup" aria-label="Usual values" className="gap-2">
       {rows.map(
@@ -37,7 +39,7 @@ export default function QuickPicks({ picks, range, value, onPick }) {
                     onPress={() => onPick(pick)}
                   >
                     <Text
-                      variant="heading"
+                      variant={variant}
                       tone={ink}
                       maxFontSizeMultiplier={1.15}
                     >

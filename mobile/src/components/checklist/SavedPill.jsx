@@ -46,8 +46,8 @@ export default function SavedPill({ saved, practice }) {
   return (
     <Pill
       tone={flagged ? "amber" : "green"}
-      title={isShort ? `${verb} ${words}` : verb}
-      detail={label}
+      title={isShort ? (answer ?? "No answer") : verb}
+      detail={isShort ? `${verb}: ${label}` : label}
       label={`${verb}. ${label}: ${words}`}
     />
   );

@@ -19,7 +19,9 @@ const ROWS_IN_A_CARD = 10;
 const CLOCK_TICK_MS = 5000;
 
 function missingWords(missing) {
-  const named = missing.slice(0, NAMED_MISSING).map(({ title }) => title);
+  const named = missing
+    .slice(0, NAMED_MISSING)
+    .map(({ title }) => title.replace(/\?$/, ""));
   const more = missing.length - named.length;
   return `Still to do: ${named.join(", ")}${more > 0 ? ` and ${more} more` : ""}`;
 }
@@ -157,7 +159,9 @@ export default function Summary({ run, header, title, onComplete }) {
   );
   const top = (
     <View className="gap-3">
-      <Text variant="title">{title}</Text>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
       {complete && <CompletionTime />}
       {flags.length > 0 && <Flags flags={flags} onOpen={actions.open} />}
     </View>

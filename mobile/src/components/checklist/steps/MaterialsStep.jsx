@@ -31,7 +31,7 @@ export default function MaterialsStep({ item, draft, failure, actions }) {
 
   return (
     <>
-      <StepTitle item={item} />
+      <StepTitle item={item} cramped={suggestions.length > 1} />
       {warning && <Notice tone="red" title={warning} />}
       {rows.length > 0 && (
         <RowGroup>
@@ -59,6 +59,8 @@ export default function MaterialsStep({ item, draft, failure, actions }) {
           <DoseCard
             key={suggestion.id}
             suggestion={suggestion}
+            number={suggestions.indexOf(suggestion) + 1}
+            count={suggestions.length}
             onTake={() =>
               editRows((now) => [
                 ...now.filter(
