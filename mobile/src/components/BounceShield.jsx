@@ -1,7 +1,5 @@
 import { View } from "react-native";
-import { useBounceSpot } from "@/utils/bounce";
-
-const REACH = 36;
+import { BOUNCE_REACH, useBounceSpot } from "@/utils/bounce";
 
 /**
  * Swallows a glove's second touch, whatever screen has appeared under it.
@@ -17,10 +15,10 @@ export default function BounceShield() {
       onStartShouldSetResponder={() => true}
       style={{
         position: "absolute",
-        left: spot.x - REACH,
-        top: spot.y - REACH,
-        width: REACH * 2,
-        height: REACH * 2,
+        left: spot.x - BOUNCE_REACH,
+        top: spot.y - BOUNCE_REACH,
+        width: BOUNCE_REACH * 2,
+        height: BOUNCE_REACH * 2,
       }}
     />
   );

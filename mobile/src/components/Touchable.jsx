@@ -1,5 +1,5 @@
 import { Pressable } from "react-native";
-import { guardAgainstBounce } from "@/utils/bounce";
+import { admitTap } from "@/utils/bounce";
 
 /**
  * The base of every control: big enough for a glove, and it shows that it was pressed.
@@ -28,8 +28,7 @@ export default function Touchable({
       disabled={disabled || busy}
       // The press event is withheld, so that an action can be passed as it is.
       onPress={(event) => {
-        if (guarded) guardAgainstBounce(event.nativeEvent);
-        onPress?.();
+        if (!guarded || admitTap(event?.nativeEvent)) onPress?.();
       }}
       className={`min-w-target select-none active:opacity-60 ${main ? "min-h-main" : "min-h-target"} ${className}`}
       {...props}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Text from "../Text";
 import Touchable from "../Touchable";
@@ -10,7 +11,7 @@ const ROWS = [
 ];
 const NAMES = { "-": "Minus", ".": "Decimal point" };
 
-export default function NumberPad({ onKey, tall = false }) {
+function NumberPad({ onKey, tall = false }) {
   return (
     <View role="group" aria-label="Number pad" className="gap-2">
       {ROWS.map((keys) => (
@@ -33,3 +34,5 @@ export default function NumberPad({ onKey, tall = false }) {
     </View>
   );
 }
+
+export default memo(NumberPad);

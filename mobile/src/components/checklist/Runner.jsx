@@ -9,6 +9,12 @@ import StepScreen from "./StepScreen";
 import Summary from "./Summary";
 import TypoQuestion from "./TypoQuestion";
 
+// These steps hold no state of their own, and redrawing a screen is much quicker than rebuilding it.
+const SHARE_A_SCREEN = ["check", "choice", "reading"];
+
+const screenKey = ({ id, step }) =>
+  SHARE_A_SCREEN.includes(step.type) ? "shared" : id;
+
 /** A checklist, one step on a screen, then its summary. `run` is the state of stores/run. */
 export default function Runner({
   run,
@@ -44,7 +50,7 @@ export default function Runner({
     <>
       {item ? (
         <StepScreen
-          key={item.id}
+          key={screenKey(item)}
           run={run}
           header={header}
           onCantDo={() => setSheet("cantDo")}

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import Screen from "../Screen";
 import SaveFailure from "./SaveFailure";
@@ -30,6 +31,10 @@ export default function StepScreen({ run, header, onCantDo }) {
   const Step = item.computed ? ComputedStep : STEPS[item.step.type];
   const draft = run.drafts[item.id];
   const opensKeyboard = OPENS_KEYBOARD.includes(item.step.type);
+  const body = useRef(null);
+  useEffect(() => {
+    body.current?.scrollTo({ y: 0, animated: false });
+  }, [item.id]);
 
   const step = (
     <Step
@@ -58,7 +63,7 @@ export default function StepScreen({ run, header, onCantDo }) {
       {opensKeyboard ? (
         step
       ) : (
-        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+        <ScrollView ref={body} contentContainerStyle={{ flexGrow: 1 }}>
           <View className="grow gap-2 px-4 py-2">{step}</View>
         </ScrollView>
       )}

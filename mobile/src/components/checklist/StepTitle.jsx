@@ -30,6 +30,7 @@ export default function StepTitle({ item, cramped = false }) {
       <View className="flex-row items-center gap-2">
         <Text
           role="heading"
+          aria-live="polite"
           variant={cramped || title.length > LONG_TITLE ? "heading" : "title"}
           className="flex-1"
         >

@@ -5,7 +5,12 @@ import { feelSaved, feelWarning } from "@/services/device/haptics";
 import { openSettings } from "@/services/device/settings";
 import log from "@/utils/log";
 import { messageOf } from "../data";
-import { doubtAbout, settleDraft, settlesOnLeaving } from "./drafts";
+import {
+  doubtAbout,
+  draftAfterKey,
+  settleDraft,
+  settlesOnLeaving,
+} from "./drafts";
 import {
   SUMMARY,
   itemAt,
@@ -138,6 +143,10 @@ export function createRun({ record, progress, storage }) {
       if (await answer({ cantDoReason })) moveTo(onward());
     }),
 
+    pressKey(key) {
+      const { item, drafts } = get();
+      editDraft(draftAfterKey(item, drafts[item.id], key));
+    },
     dismissDoubt: () => set({ doubt: null }),
     resolveDoubt: inTurn((value) => {
       const then = get().doubt?.then;

@@ -1,6 +1,7 @@
 // A draft is half-given input. It stays on the phone, and becomes the answer
 // when the worker leaves its step.
 import { cleanText, isImplausible, likelyMeant, parseReading } from "@rules";
+import { pressKey } from "@/utils/padText";
 
 const SETTLE = {
   reading(writes, item, { text }) {
@@ -43,4 +44,11 @@ export function doubtAbout(item, draft) {
   return isImplausible(item.step, value)
     ? { value, meant: likelyMeant(item.step, value, item.range ?? {}) }
     : null;
+}
+
+/** A reading's draft after a key. As on a calculator, the first digit replaces a saved value. */
+export function draftAfterKey(item, draft, key) {
+  const keepsSaved = key === "Backspace" || key === "-";
+  const text = draft?.text ?? (keepsSaved ? String(item.value ?? "") : "");
+  return { text: pressKey(text, key), confirmed: false };
 }

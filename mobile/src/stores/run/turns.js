@@ -16,16 +16,20 @@ export function takingTurns(getPlace) {
     };
 }
 
-/** Runs `work` after each call, but only once for all the calls that came while it was busy. */
+// Long enough for the screen to be painted first.
+const PAUSE_MS = 60;
+
+/** Runs `work` just after each call, but only once for all the calls that came meanwhile. */
 export function coalesced(work) {
   const queue = new Mutex();
   let isWaiting = false;
   return () => {
     if (isWaiting) return;
     isWaiting = true;
-    queue.runExclusive(() => {
+    queue.runExclusive(async () => {
+      await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
       isWaiting = false;
-      return work();
+      await work();
     });
   };
 }

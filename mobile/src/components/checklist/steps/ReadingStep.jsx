@@ -1,6 +1,5 @@
 import { parseReading } from "@rules";
 import { View, useWindowDimensions } from "react-native";
-import { pressKey } from "@/utils/padText";
 import NumberDisplay from "../NumberDisplay";
 import NumberPad from "../NumberPad";
 import PreviousValues from "../PreviousValues";
@@ -18,14 +17,7 @@ export default function ReadingStep({ item, draft, error, actions }) {
   const text = draft?.text ?? String(item.value ?? "");
   const { value } = parseReading(text);
 
-  // As on a calculator, the first digit replaces a saved value.
-  function onKey(key) {
-    const edits = draft || key === "Backspace" || key === "-";
-    actions.editDraft({
-      text: pressKey(edits ? text : "", key),
-      confirmed: false,
-    });
-  }
+  const onKey = actions.pressKey;
   useHardwareKeys({ onKey, onEnter: actions.next });
 
   return (
