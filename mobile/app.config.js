@@ -5,6 +5,12 @@ import { palettes } from "./src/styles/palettes.js";
 const development = process.env.APP_VARIANT === "development";
 const appId = `${process.env.APP_ID ?? "app.fieldservice"}${development ? ".dev" : ""}`;
 
+// With verified links, the server's invite links and sign-in's return open the app directly.
+const linkHost =
+  process.env.EXPO_PUBLIC_VERIFIED_LINKS === "true"
+    ? new URL(process.env.EXPO_PUBLIC_SERVER_URL).host
+    : undefined;
+
 const backgroundColor = palettes.sun.bar;
 const image = (name) => `./src/assets/images/${name}.png`;
 
@@ -24,6 +30,10 @@ const accessed = (category, reason) => ({
 
 const ios = {
   bundleIdentifier: appId,
+  associatedDomains: linkHost && [
+    `applinks:${linkHost}`,
+    `webcredentials:${linkHost}`,
+  ],
   infoPlist: {
     NSAppTransportSecurity: {
       NSAllowsArbitraryLoads: false,
@@ -53,6 +63,18 @@ const ios = {
 
 const android = {
   package: appId,
+  intentFilters: linkHost && [
+    {
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: ["/join/", "/signed-in"].map((pathPrefix) => ({
+        scheme: "https",
+        host: linkHost,
+        pathPrefix,
+      })),
+    },
+  ],
   // A restored database could not be opened, since its key never leaves the phone.
   allowBackup: false,
   adaptiveIcon: {

@@ -10,6 +10,8 @@ export { handBackSignIn } from "@/services/device/authSession";
 /** `provider` is the one being asked now, and `outcome` how the last try ended. */
 export const useSignIn = create(() => ({ provider: null, outcome: null }));
 
+export const forgetOutcome = () => useSignIn.setState({ outcome: null });
+
 const OUTCOMES = {
   access_denied: "cancelled",
   unreachable: "offline",

@@ -44,6 +44,8 @@ const release = await prebuild("FieldService");
 const development = await prebuild("FieldServiceDev", {
   APP_VARIANT: "development",
   APP_ID: "com.example.crew",
+  EXPO_PUBLIC_SERVER_URL: "https://crew.example",
+  EXPO_PUBLIC_VERIFIED_LINKS: "true",
 });
 
 test("both platforms compile SQLCipher in", () => {
@@ -143,6 +145,24 @@ test("the app stays upright and answers its own links", () => {
   assert.doesNotMatch(
     release.info.UISupportedInterfaceOrientations.join(),
     /Landscape/,
+  );
+});
+
+test("with verified links, both platforms claim the server's invite and return addresses", () => {
+  const [activity] = development.application.activity;
+  const { data } = activity["intent-filter"].find(
+    ({ $ }) => $?.["android:autoVerify"] === "true",
+  );
+  assert.deepEqual(
+    data.map(
+      ({ $ }) =>
+        `${$["android:scheme"]}://${$["android:host"]}${$["android:pathPrefix"]}`,
+    ),
+    ["https://crew.example/join/", "https://crew.example/signed-in"],
+  );
+  assert.match(
+    development.read("ios/FieldServiceDev/FieldServiceDev.entitlements"),
+    /applinks:crew\.example[^]*webcredentials:crew\.example/,
   );
 });
 

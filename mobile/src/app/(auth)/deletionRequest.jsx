@@ -24,28 +24,25 @@ export default function DeletionRequestScreen({ navigation }) {
       title="Delete account"
       onBack={navigation.goBack}
       footer={
-        <Button
-          tall
-          title="Request deletion"
-          variant="danger"
-          busy={!data && !error}
-          disabled={Boolean(error || mustChoose)}
-          reason={
-            error
-              ? "The server is needed"
-              : "Choose what happens to the company"
-          }
-          onPress={() => setConfirming(true)}
-        />
+        error ? (
+          <LoadProblem
+            error={error}
+            offlineTitle="Connect to ask for deletion"
+            onSignIn={() => navigation.navigate("SignInAgain")}
+          />
+        ) : (
+          <Button
+            tall
+            title="Request deletion"
+            variant="danger"
+            busy={!data}
+            disabled={mustChoose}
+            reason="Choose what happens to the company"
+            onPress={() => setConfirming(true)}
+          />
+        )
       }
     >
-      {error && (
-        <LoadProblem
-          error={error}
-          offlineTitle="Connect to ask for deletion"
-          onSignIn={() => navigation.navigate("SignInAgain")}
-        />
-      )}
       {data?.isOwner && (
         <SuccessorChoice
           companyName={companyName}

@@ -6,7 +6,12 @@ import WelcomePanel from "@/components/WelcomePanel";
 import { openPrivacyPage } from "@/stores/account";
 import { usePreferences } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
-import { signIn, useProviders, useSignIn } from "@/stores/signIn";
+import {
+  forgetOutcome,
+  signIn,
+  useProviders,
+  useSignIn,
+} from "@/stores/signIn";
 import { PROVIDER_NAMES } from "@/utils/accountWords";
 
 function greeting({ user, inviteCode }) {
@@ -36,6 +41,7 @@ export default function SignInScreen({ navigation }) {
   const { provider, outcome } = useSignIn();
   const providers = useProviders();
 
+  useEffect(() => forgetOutcome, []);
   useEffect(() => {
     if (isRenewed && navigation.canGoBack()) navigation.goBack();
   }, [isRenewed, navigation]);

@@ -42,22 +42,21 @@ export default function MembersScreen({ navigation }) {
       title="Members and codes"
       onBack={navigation.goBack}
       footer={
-        <Button
-          title="Invite someone"
-          icon={UserPlus}
-          disabled={Boolean(error)}
-          reason="The server is needed"
-          onPress={() => setSheet({ composing: true })}
-        />
+        error ? (
+          <LoadProblem
+            error={error}
+            offlineTitle="Connect to manage members"
+            onSignIn={() => navigation.navigate("SignInAgain")}
+          />
+        ) : (
+          <Button
+            title="Invite someone"
+            icon={UserPlus}
+            onPress={() => setSheet({ composing: true })}
+          />
+        )
       }
     >
-      {error && (
-        <LoadProblem
-          error={error}
-          offlineTitle="Connect to manage members"
-          onSignIn={() => navigation.navigate("SignInAgain")}
-        />
-      )}
       {!crew && !error && <Loading />}
       {crew && (
         <>

@@ -12,7 +12,7 @@ const firstAsk = {
 const secondAsk = (unsent) => ({
   title: unsentWords(unsent),
   message:
-    "The server did not take it, and it is lost if you go on. Sync status, in Settings, says why.",
+    "What is unsent is lost if you go on. Sync status, in Settings, says why.",
   confirmTitle: "Delete anyway",
 });
 

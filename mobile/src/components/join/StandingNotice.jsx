@@ -1,6 +1,7 @@
-import { addDays, format } from "date-fns";
+import { addDays } from "date-fns";
 import { PURGE_AFTER_DAYS } from "@rules";
 import { unsentWords } from "@/utils/accountWords";
+import { shortDay } from "@/utils/dates";
 import Notice from "../Notice";
 
 /** Why someone who has been here before has no company now. */
@@ -13,7 +14,7 @@ export default function StandingNotice({ user, removedFrom, pending }) {
     return (
       <Notice
         tone="amber"
-        title={`Your account is deleted on ${format(day, "MMM d")}`}
+        title={`Your account will be deleted on ${shortDay(day.toISOString())}`}
         message="To keep it, join or start a company before then."
       />
     );

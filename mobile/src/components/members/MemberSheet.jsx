@@ -1,6 +1,6 @@
-import { format } from "date-fns";
 import { useState } from "react";
 import { REMOVED_MEMBER_GRACE_DAYS } from "@rules";
+import { shortDay } from "@/utils/dates";
 import AttemptDialog from "../AttemptDialog";
 import Button from "../Button";
 import Choice from "../Choice";
@@ -59,7 +59,7 @@ export default function MemberSheet({
 
   return (
     <Sheet visible title={name} onClose={onClose} footer={footer}>
-      <Text tone="soft">Joined on {format(member.joinedAt, "PP")}</Text>
+      <Text tone="soft">Joined on {shortDay(member.joinedAt)}</Text>
       {isOwner && (
         <Choice
           layout="split"

@@ -1,16 +1,18 @@
-import { format } from "date-fns";
 import { ROLE_NAMES } from "@/utils/accountWords";
+import { shortDay } from "@/utils/dates";
 
 export function whyEnded({ revoked, usesLeft }) {
   if (revoked) return "Revoked";
   return usesLeft === 0 ? "Used" : "Expired";
 }
 
+const unbroken = (words) => words.replaceAll(" ", "\u00a0");
+
 export const inviteTerms = ({ role, usesLeft, expiresAt }) =>
   [
     ROLE_NAMES[role],
     usesLeft === 1 ? "1 use left" : `${usesLeft} uses left`,
-    `until ${format(expiresAt, "MMM d")}`,
+    unbroken(`until ${shortDay(expiresAt)}`),
   ].join(" · ");
 
 export const whoJoined = ({ joined }) =>

@@ -19,6 +19,7 @@ export function expo(args, { cwd = mobile, env } = {}) {
       ...process.env,
       APP_ID: undefined,
       APP_VARIANT: undefined,
+      EXPO_PUBLIC_VERIFIED_LINKS: undefined,
       CI: "1",
       EXPO_NO_DOTENV: "1",
       EXPO_NO_TELEMETRY: "1",
