@@ -9,6 +9,8 @@ import { Refusal } from "../refusal.js";
 
 // A page that is being reloaded lets go of the lock a moment late.
 const WAIT_FOR_OTHER_TAB_MS = 1500;
+// A name holds two uuids, which the default of 64 has no room for.
+const LONGEST_PATH = 128;
 
 let claim = null;
 
@@ -58,9 +60,11 @@ export const driver = {
     const storage = await IDBBatchAtomicVFS.create("idb", module, {
       idbName: name,
     });
+    storage.mxPathname = LONGEST_PATH;
     sqlite.vfs_register(storage, true);
     module.ccall("sqlite3mc_vfs_create", "int", ["string", "int"], ["idb", 1]);
-    const database = await sqlite.open_v2("data");
+    // Locks go by this name across the origin, so two databases must not share it.
+    const database = await sqlite.open_v2(name);
     const query = (sql, params = []) => rowsOf(sqlite, database, sql, params);
     await query(`PRAGMA key = 'raw:${key}'`);
     await query("PRAGMA locking_mode = EXCLUSIVE");
