@@ -10,7 +10,7 @@ export default function LoadProblem({ error, offlineTitle, onSignIn }) {
         tone="amber"
         icon={WifiOff}
         title={offlineTitle}
-        message="This carries on by itself when signal returns."
+        message="This screen recovers by itself when signal returns."
       />
     );
   }

@@ -28,7 +28,7 @@ function greeting({ user, inviteCode }) {
     };
   }
   return {
-    title: "Every stop done, signal or not",
+    title: "Every stop done,\nsignal or not",
     subtitle: "Routes and checklists for field crews. Free to sign up.",
   };
 }
