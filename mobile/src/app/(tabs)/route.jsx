@@ -79,8 +79,7 @@ export default function RouteScreen({ navigation }) {
   const header = route && (
     <>
       <DayStepper
-        date={route.date}
-        stops={route.stops}
+        route={route}
         onEarlier={stepTo(daysAhead - 1)}
         onLater={stepTo(daysAhead + 1)}
       />

@@ -8,7 +8,7 @@ import JobStatus from "../JobStatus";
 import StatusPill from "../StatusPill";
 import Text from "../Text";
 
-const LINES_AT_FIRST = 4;
+const LINES_AT_FIRST = 3;
 
 function Line({ label, text, flagged }) {
   if (flagged) return <StatusPill tone="amber" text={`${label}: ${text}`} />;

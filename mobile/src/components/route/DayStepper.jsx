@@ -6,23 +6,24 @@ import IconButton from "../IconButton";
 import { ChevronLeft, ChevronRight } from "../icons";
 import Text from "../Text";
 
-function tally(stops) {
+function tally({ stops, earlier }) {
   const done = stops.filter(({ job }) => isFinished(job)).length;
   const all = counted(stops.length, "stop");
-  return done > 0 ? `${done} of ${all} done` : all;
+  const ofDay = done > 0 ? `${done} of ${all} done` : all;
+  return earlier.length > 0 ? `${ofDay}, ${earlier.length} overdue` : ofDay;
 }
 
 /** A way that has no handler is closed. */
-export default function DayStepper({ date, stops, onEarlier, onLater }) {
+export default function DayStepper({ route, onEarlier, onLater }) {
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 pl-1">
         <Text role="heading" variant="heading">
-          {relativeDay(date)}
+          {relativeDay(route.date)}
         </Text>
-        {stops.length > 0 && (
+        {route.stops.length > 0 && (
           <Text variant="small" tone="soft">
-            {tally(stops)}
+            {tally(route)}
           </Text>
         )}
       </View>

@@ -29,7 +29,7 @@ function wordsFor({ pending, failed, problem, online, lapsed }) {
     const message = `${cause} Changes from the office can't arrive yet.`;
     return { icon: WifiOff, title: "Everything is sent", message };
   }
-  const message = "The office has all your work.";
+  const message = "Nothing is waiting on this phone.";
   return {
     tone: "green",
     icon: CloudCheck,
