@@ -8,6 +8,7 @@ import {
   invite,
   queueTwoItems,
   received,
+  secretsOn,
   tapRow,
 } from "./support/accounts.js";
 import { ok, startApp, startCompany } from "./support/app.js";
@@ -41,6 +42,8 @@ test("an invite outlasts a restart before sign-in, and a member's phone turns on
   const code = await invite(await startCompany(server));
   const phone = await openPhone(null, { path: `/join/${code.toLowerCase()}` });
   await phone.see("Continue with Google");
+  // Nothing on the screen says when the code has been stored.
+  while (!(await secretsOn(phone)).includes("preferences"));
   await phone.relaunch();
   await phone.see(`with the code ${code}`);
 
