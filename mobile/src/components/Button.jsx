@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { usePalette } from "@/styles/Theme";
 import { tones } from "@/styles/tones";
@@ -13,7 +14,7 @@ const variants = {
 const unavailable = { ...tones.disabled, outline: tones.disabled.border };
 
 /** `reason` says why the button is disabled, and shows only while it is. */
-export default function Button({
+function Button({
   title,
   variant = "main",
   icon,
@@ -54,3 +55,5 @@ export default function Button({
     </View>
   );
 }
+
+export default memo(Button);

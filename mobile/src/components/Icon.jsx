@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { usePalette } from "@/styles/Theme";
 
 /** Draws one of icons.js. It is decoration: the word beside it is what a screen reader says. */
-export default function Icon({ icon: Glyph, tone = "ink", size = 24 }) {
+function Icon({ icon: Glyph, tone = "ink", size = 24 }) {
   const palette = usePalette();
   return (
     <View aria-hidden>
@@ -10,3 +11,6 @@ export default function Icon({ icon: Glyph, tone = "ink", size = 24 }) {
     </View>
   );
 }
+
+// An SVG is the dearest thing on a screen to redraw.
+export default memo(Icon);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { tones } from "@/styles/tones";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -10,7 +11,7 @@ const variants = {
   bar: { ground: "bg-transparent", ink: "onBar" },
 };
 
-export default function IconButton({
+function IconButton({
   icon,
   label,
   variant = "quiet",
@@ -30,3 +31,5 @@ export default function IconButton({
     </Touchable>
   );
 }
+
+export default memo(IconButton);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as NativeText } from "react-native";
 import { usePalette } from "@/styles/Theme";
 
@@ -13,7 +14,7 @@ const variants = {
 };
 
 /** `tone` is a palette name. `className` is for layout; it cannot change size or colour. */
-export default function Text({
+function Text({
   variant = "body",
   tone = "ink",
   className = "",
@@ -30,3 +31,5 @@ export default function Text({
     />
   );
 }
+
+export default memo(Text);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { X } from "../icons";
 import CantDoSheet from "./CantDoSheet";
 import Overview from "./Overview";
@@ -28,13 +28,18 @@ export default function Runner({
   const { item, evaluation, stepsBefore, saved, doubt, actions } = run;
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
+  const askWhyNot = useCallback(() => setSheet("cantDo"), []);
+  // Unsaved input stays as a draft, so leaving needs no question and never fails.
+  const leave = useCallback(
+    () => actions.settle().finally(() => onLeave()),
+    [actions, onLeave],
+  );
   const total = evaluation.asked.length;
 
   const header = {
     backIcon: X,
     backLabel: "Leave the checklist",
-    // Unsaved input stays as a draft, so leaving needs no question and never fails.
-    onBack: () => actions.settle().finally(() => onLeave()),
+    onBack: leave,
     middle: (
       <StepCounter
         {...{ item, stepsBefore, total }}
@@ -53,7 +58,7 @@ export default function Runner({
           key={screenKey(item)}
           run={run}
           header={header}
-          onCantDo={() => setSheet("cantDo")}
+          onCantDo={askWhyNot}
         />
       ) : (
         <Summary {...{ run, header, title, onComplete }} />
