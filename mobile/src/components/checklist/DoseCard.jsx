@@ -9,8 +9,13 @@ export default function DoseCard({ suggestion, number, count, onTake }) {
   const amount = formatAmount(row.amount, row.unit);
   return (
     <Card role="group" aria-label={`Suggested: ${row.name}`}>
+      {count > 1 && (
+        <Text variant="caption" tone="soft" className="-mb-2">
+          Dose {number} of {count}
+        </Text>
+      )}
       <Text variant="heading">
-        Suggested{count > 1 && ` ${number} of ${count}`}: {amount} {row.name}
+        Suggested: {amount} {row.name}
       </Text>
       <Text tone="soft">{working}</Text>
       {caution && (
