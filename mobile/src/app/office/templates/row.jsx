@@ -6,7 +6,7 @@ import {
   outlineOf,
   rowProblems,
 } from "@rules";
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import Button from "@/components/Button";
 import DeleteRowDialog from "@/components/editor/DeleteRowDialog";
@@ -49,14 +49,14 @@ export default function TemplateRowScreen({ navigation, route }) {
   const { row, number, section } = outlineOf(draft).find(
     ({ id }) => id === rowId,
   );
-  const [showsProblems, setShowsProblems] = useState(Boolean(faultAt));
+  const [refusals, setRefusals] = useState(faultAt ? 1 : 0);
   const [topic, setTopic] = useState(faultAt ? topicAt(faultAt) : null);
   const [deleting, setDeleting] = useState(false);
   const scrollRef = useRef(null);
   const detailsTop = useRef(null);
   useDropIfUntouched(navigation, row, isNew);
 
-  const checkedRows = useDeferredValue(showsProblems ? draft.rows : null);
+  const checkedRows = refusals > 0 ? draft.rows : null;
   const problems = useMemo(
     () => (checkedRows ? problemsOf(rowId, checkedRows, others) : []),
     [rowId, checkedRows, others],
@@ -77,7 +77,7 @@ export default function TemplateRowScreen({ navigation, route }) {
   function done() {
     const [first] = problemsOf(rowId, draft.rows, others);
     if (!first) return navigation.goBack();
-    setShowsProblems(true);
+    setRefusals(refusals + 1);
     setTopic(topicAt(first.path));
     scrollTo(first.path);
   }
@@ -105,6 +105,8 @@ export default function TemplateRowScreen({ navigation, route }) {
       footer={<Button title="Done" onPress={done} />}
     >
       <RowForm
+        // Each refusal opens the form afresh, at what is wrong.
+        key={refusals}
         editor={{ draft, row, others, newId, edit: editDraft }}
         {...{ problems, topic, onDetailsLayout }}
         onTopic={setTopic}

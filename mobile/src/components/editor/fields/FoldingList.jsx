@@ -22,9 +22,14 @@ export default function FoldingList({
   ...labelling
 }) {
   const { add, entries } = entriesOf(field);
-  const [open, setOpen] = useState(
-    entries.find((entry) => entry.field.fault)?.number,
-  );
+  const faulty = entries.find((entry) => entry.field.fault)?.number;
+  // An entry that opens for its fault is shown alone, or it could be off the screen.
+  const [{ open, alone }, setView] = useState({
+    open: faulty,
+    alone: Boolean(faulty),
+  });
+  const setOpen = (number) => setView({ open: number, alone: false });
+  const shown = alone ? [entries[open - 1]] : entries;
   const confirmRemove = (entry, remove) =>
     beforeRemove(entry, () => {
       setOpen(null);
@@ -33,7 +38,7 @@ export default function FoldingList({
   return (
     <Labelled error={field.error} {...labelling}>
       <View className="gap-2">
-        {entries.map(({ field: entry, number, remove }) => (
+        {shown.map(({ field: entry, number, remove }) => (
           <Card flush key={number}>
             <Row
               {...describe(entry.value)}
