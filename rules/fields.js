@@ -20,6 +20,9 @@ export const requiredText = (maxLength) =>
 
 export const uuid = z.guid("Expected a uuid").toLowerCase();
 
+/** Names one revision of the server's database. */
+export const stamp = z.string().regex(/^[0-9a-f]{21}$/);
+
 export const day = z.iso.date("Expected a date as yyyy-MM-dd");
 
 export const clockTime = z.iso.time({

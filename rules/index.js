@@ -4,6 +4,7 @@ export * from "./checklist/index.js";
 export * from "./conflicts.js";
 export * from "./coordinates.js";
 export * from "./editing/index.js";
+export * from "./edits.js";
 export * from "./fields.js";
 export * from "./ids.js";
 export * from "./invites.js";

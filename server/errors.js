@@ -26,6 +26,8 @@ const CATALOGUE = {
   member_unknown: [404, "That person is not a member of this company."],
   owner_must_stay: [409, "The owner must hand over or close the company."],
 
+  server_restored: [409, "The server was restored from a backup."],
+
   photo_unknown: [404, "The server does not have this photo."],
   photo_deleted: [410, "This photo has been deleted."],
   photo_unreadable: [400, "The bytes are not the JPEG or PNG that they claim."],

@@ -77,6 +77,13 @@ async function createWorkspaces(db) {
     .addColumn("createdAt", "text", required)
     .addColumn("closedAt", "text")
     .addColumn("rev", "integer", zero)
+    .addColumn("stamp", "text", (column) => column.notNull().defaultTo(""))
+    .execute();
+
+  // One row for each revision of any workspace.
+  await db.schema
+    .createTable("stamps")
+    .addColumn("stamp", "text", key)
     .execute();
 
   await db.schema

@@ -114,9 +114,10 @@ const tables = (db) => [
   db.schema
     .createTable("receipts")
     .addColumn("workspaceId", "text", references("workspaces.id"))
-    .$call(withColumns("text", ["userId", "id"], required))
-    .addColumn("rev", "integer", required)
+    .$call(withColumns("text", ["userId", "id", "acceptedAt"], required))
     .addColumn("conflict", "text")
+    // For an edit: its row, and the names of the fields that it set.
+    .$call(withColumns("text", ["entityId", "fields"]))
     .addPrimaryKeyConstraint("oneReceipt", ["workspaceId", "userId", "id"]),
 ];
 
@@ -140,6 +141,7 @@ const INDEXES = {
   visits: [CHANGED, ["jobId"], ["siteId", "date"], ["workspaceId", "date"]],
   results: [CHANGED, ["visitId"]],
   photos: [CHANGED, ["visitId"]],
+  receipts: [["acceptedAt"], ["entityId", "workspaceId", "acceptedAt"]],
 };
 
 export async function up(db) {

@@ -18,11 +18,9 @@ export async function inRevision(db, workspaceId, write) {
   return outcome;
 }
 
-export async function currentRevision(db, workspaceId) {
-  const { rev } = await db
+export const currentRevision = (db, workspaceId) =>
+  db
     .selectFrom("workspaces")
-    .select("rev")
+    .select(["rev", "stamp"])
     .where("id", "=", workspaceId)
     .executeTakeFirstOrThrow();
-  return rev;
-}

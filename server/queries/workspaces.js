@@ -1,14 +1,18 @@
+import { insertStamp, newStamp } from "./stamps.js";
+
 /**
  * Takes the workspace's next revision. The update also locks its row until
  * the transaction ends, so revisions commit in order.
  */
 export async function nextRevision(trx, workspaceId) {
+  const stamp = newStamp();
   const { rev } = await trx
     .updateTable("workspaces")
-    .set((eb) => ({ rev: eb("rev", "+", 1) }))
+    .set((eb) => ({ rev: eb("rev", "+", 1), stamp }))
     .where("id", "=", workspaceId)
     .returning("rev")
     .executeTakeFirstOrThrow();
+  await insertStamp(trx, stamp);
   return rev;
 }
 

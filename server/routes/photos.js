@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS, uuid } from "../../rules/index.js";
 import { refusal } from "../errors.js";
+import { checksHistory, seenSchema } from "../plugins/history.js";
 import { PHOTO_TYPES, readPhoto, receivePhoto } from "../services/photos.js";
 
 const schema = { params: z.object({ id: uuid }) };
@@ -19,10 +20,18 @@ export async function photoRoutes(app) {
 
   app.post(
     "/photos/:id",
-    { schema, bodyLimit: LIMITS.photoBytes },
-    ({ caller, params, body }) => {
+    {
+      schema: { ...schema, querystring: seenSchema },
+      bodyLimit: LIMITS.photoBytes,
+      preHandler: checksHistory(context),
+    },
+    async ({ caller, params, query, body }) => {
       if (!body) throw refusal("photo_unreadable");
-      return receivePhoto(context, caller, { ...params, ...body });
+      const receipt = await receivePhoto(context, caller, {
+        ...params,
+        ...body,
+      });
+      return query.seen ? receipt : { remoteUrl: receipt.remoteUrl };
     },
   );
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { day, LIMITS, templateContentSchema, uuid } from "../../rules/index.js";
+import { checksHistory, seenSchema } from "../plugins/history.js";
 import { pullChanges, readJob } from "../services/pull/index.js";
 import { pushItems } from "../services/push/index.js";
 import { saveTemplate } from "../services/templates.js";
@@ -7,10 +8,11 @@ import { saveTemplate } from "../services/templates.js";
 // The rest of each item is checked on its own, so a bad one holds up no other.
 const pushSchema = z.object({
   workspaceId: uuid.optional(),
+  afterRestore: z.boolean().optional(),
   items: z.array(z.looseObject({ id: z.string() })).max(LIMITS.itemsPerPush),
 });
 
-const pullSchema = z.object({
+const pullSchema = seenSchema.extend({
   since: z.string().optional(),
   today: day.optional(),
 });
@@ -20,14 +22,21 @@ const config = { access: "office" };
 
 export async function syncRoutes(app) {
   const { context } = app;
+  const preHandler = checksHistory(context);
 
-  app.post("/sync/push", { schema: { body: pushSchema } }, ({ caller, body }) =>
-    pushItems(context, caller, body),
+  app.post(
+    "/sync/push",
+    { preHandler, schema: { querystring: seenSchema, body: pushSchema } },
+    ({ caller, query, body }) =>
+      pushItems(context, caller, {
+        ...body,
+        keepsHistory: Boolean(query.seen),
+      }),
   );
 
   app.get(
     "/sync/pull",
-    { schema: { querystring: pullSchema } },
+    { preHandler, schema: { querystring: pullSchema } },
     ({ caller, query }) => pullChanges(context, caller, query),
   );
 

@@ -5,7 +5,7 @@ import {
   findPhotoBytes,
   storePhotoBytes,
 } from "../queries/photos.js";
-import { inRevision } from "../queries/revisions.js";
+import { currentRevision, inRevision } from "../queries/revisions.js";
 import { senderOf } from "./sender.js";
 import { photoUrl } from "./views.js";
 
@@ -39,7 +39,8 @@ export async function receivePhoto({ db, now }, caller, file) {
     });
     return { changed: true };
   });
-  return { remoteUrl: photoUrl(id) };
+  const { stamp } = await currentRevision(db, workspaceId);
+  return { remoteUrl: photoUrl(id), acceptedAt: now().toISOString(), stamp };
 }
 
 export async function readPhoto({ db }, { userId, membership }, id) {

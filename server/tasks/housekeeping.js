@@ -6,6 +6,7 @@ import {
   listLapsedRecords,
   listUsersToPurge,
 } from "../queries/purge.js";
+import { pruneHistory } from "../services/history.js";
 import { purgeLapsedRecord, purgeUser } from "../services/purge.js";
 import { REFRESH_HOURS } from "../services/sessions.js";
 
@@ -33,6 +34,7 @@ export async function keepHouse(context) {
     now: now.toISOString(),
     sessionsIssuedBefore: subHours(now, REFRESH_HOURS).toISOString(),
   });
+  await pruneHistory(context);
   await emptyWriteAheadLog(db);
 }
 

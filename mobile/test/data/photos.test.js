@@ -152,10 +152,15 @@ test("sent work is kept for 14 days, and unsent work for good", async (t) => {
     Boolean(await phone.read(photoBytes, { photoId: unsent.id })),
   ];
 
-  phone.clock.advance({ days: 13 });
+  phone.clock.advance({ years: 1 });
+  await phone.sync();
+  assert.deepEqual(await held(), [3, true, true], "a wrong clock drops none");
+  phone.clock.set(new Date());
+  const clocks = [phone.clock, crew.server.clock];
+  for (const clock of clocks) clock.advance({ days: 13 });
   await phone.sync();
   assert.deepEqual(await held(), [3, true, true]);
-  phone.clock.advance({ days: 2 });
+  for (const clock of clocks) clock.advance({ days: 2 });
   await phone.sync();
   assert.deepEqual(await held(), [0, false, true]);
 });

@@ -1,13 +1,14 @@
 // A cursor says what a phone holds: everything in its view as of one revision
 // and one day. In the middle of a download it also says how far that has got.
 import { z } from "zod";
-import { day, uuid } from "../../../rules/index.js";
+import { day, stamp, uuid } from "../../../rules/index.js";
 
 const revision = z.int32().min(0);
 const pointSchema = z.object({ rev: revision, day });
 
 const cursorSchema = z.object({
   scope: z.string(),
+  stamp,
   held: pointSchema.optional(),
   goal: pointSchema.optional(),
   list: z.int32().min(0).optional(),

@@ -1,6 +1,7 @@
 import { dayAfter, isOffice, windowAround } from "../../../rules/index.js";
 import { refusal } from "../../errors.js";
 import { currentRevision } from "../../queries/revisions.js";
+import { unknownStamps } from "../../queries/stamps.js";
 import { findWorkspace } from "../../queries/workspaces.js";
 import { rowsWhere } from "../../queries/workRows.js";
 import { presentOrLastMembership } from "../sender.js";
@@ -63,24 +64,26 @@ export async function pullChanges({ db, now }, caller, { since, today }) {
   if (!membership) return pullAsOutsider(db, caller.userId);
 
   const { workspaceId } = membership;
-  const rev = await currentRevision(db, workspaceId);
+  const { rev, stamp } = await currentRevision(db, workspaceId);
   const role = isOffice(membership.role) ? "office" : "worker";
   const scope = `${role} ${membership.id.slice(-12)}`;
   const sent = since ? decodeCursor(since) : null;
   const usable =
     sent?.scope === scope &&
     (sent.goal ?? sent.held)?.rev <= rev &&
+    (sent.stamp === stamp ||
+      (await unknownStamps(db, [sent.stamp])).length === 0) &&
     // The goal's day decides which customers are in view.
     (!sent.goal || believableDay(sent.goal.day, now()) === sent.goal.day);
   const cursor = usable ? sent : { scope };
 
   const { held } = cursor;
-  const goal = cursor.goal ?? {
-    rev,
-    day: believableDay(today, now()),
-  };
+  const day = believableDay(today, now());
+  const goal = cursor.goal ?? { rev, day };
+  const correction = today && today !== day && { today: day };
   if (held?.rev === goal.rev && held.day === goal.day) {
-    return { cursor: encodeCursor({ scope, held }), more: false };
+    const same = encodeCursor({ scope, stamp, held });
+    return { cursor: same, more: false, ...correction };
   }
 
   const page = new Page();
@@ -88,11 +91,14 @@ export async function pullChanges({ db, now }, caller, { since, today }) {
   const size = usable ? PAGE_ROWS : FIRST_PAGE_ROWS;
   const next = await fillPage(page, lists, cursor, size);
   const rows = page.lists();
+  // The page may hold rows that committed while it was being filled.
+  const { stamp: newest } = await currentRevision(db, workspaceId);
+  const reached = next ? { held, goal, ...next } : { held: goal };
   return {
-    cursor: encodeCursor(
-      next ? { scope, held, goal, ...next } : { scope, held: goal },
-    ),
+    cursor: encodeCursor({ scope, stamp: newest, ...reached }),
     more: Boolean(next),
+    stamp: newest,
+    ...correction,
     ...(since && !usable && { reset: true }),
     // Its name and owner change only along with a membership.
     ...(rows.memberships && {

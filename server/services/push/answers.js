@@ -9,7 +9,7 @@ import {
 } from "../../../rules/index.js";
 import { deletePhotoBytes } from "../../queries/photos.js";
 import { withDefaultPart } from "./defaultPart.js";
-import { invalid, Rejected } from "./verdicts.js";
+import { invalid, Rejected, Waiting } from "./verdicts.js";
 import { conflictsOf, saveVisit, visitFor, withConflicts } from "./visits.js";
 
 const ANSWER_FIELDS = Object.keys(answerFields);
@@ -33,9 +33,10 @@ async function placeOf(push, table, { entityId, op, payload }) {
 
   const { jobId, stepId, partId = null } = named ? payload : stored;
   const job = await rows.require("jobs", jobId, "jobId");
+  if (payload.run > job.run) throw new Waiting("run");
   const keepsRun = own && (op === "delete" || table === "photos");
   const run = payload.run ?? (keepsRun ? storedVisit.run : job.run);
-  const visit = await visitFor(push, job, { run: Math.min(run, job.run) });
+  const visit = await visitFor(push, job, { run });
   const { content } = await rows.find(
     "templateVersions",
     visit.templateVersionId,

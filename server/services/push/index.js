@@ -1,16 +1,22 @@
 import { z } from "zod";
-import { laneOf, mayPush, PAYLOADS, uuid } from "../../../rules/index.js";
-import { heldAmong } from "../../queries/holders.js";
+import {
+  instant,
+  laneOf,
+  mayPush,
+  PAYLOADS,
+  uuid,
+} from "../../../rules/index.js";
 import { findReceipts, insertReceipts } from "../../queries/receipts.js";
-import { inRevision } from "../../queries/revisions.js";
+import { currentRevision, inRevision } from "../../queries/revisions.js";
 import { senderOf } from "../sender.js";
-import { jobView } from "../views.js";
 import { applyPhoto, applyResult } from "./answers.js";
+import { attachConflictingJobs, attachReceivedPhotos } from "./attachments.js";
 import { applyJob } from "./jobs.js";
 import { readAhead } from "./readAhead.js";
 import { applyCustomer, applySite, applySitePart } from "./records.js";
+import { applyResent, editOf } from "./resent.js";
 import { settleVisits } from "./settle.js";
-import { applySiteFact } from "./siteMemory.js";
+import { applySiteFact, noLaterThan } from "./siteMemory.js";
 import { applyTemplate } from "./templates.js";
 import { invalid, parseOrReject, Rejected, Waiting } from "./verdicts.js";
 import { applyReview } from "./visits.js";
@@ -35,6 +41,7 @@ const itemSchema = z.object({
   entityId: uuid,
   op: z.enum(["upsert", "delete"]),
   payload: z.looseObject({}).nullish(),
+  acceptedAt: instant.optional(),
 });
 
 function parseItem(sent) {
@@ -61,6 +68,19 @@ function checkAllowed(sender, item) {
   }
 }
 
+/** Gives the item's receipt. One that is resent is applied as of its first time. */
+async function applyItem(push, item) {
+  const { id, entity, acceptedAt } = item;
+  const { receivedAt } = push;
+  push.now = acceptedAt ? noLaterThan(receivedAt, acceptedAt) : receivedAt;
+  push.isResent = Boolean(acceptedAt);
+  const conflict = await (push.isResent
+    ? applyResent(push, item, HANDLERS[entity])
+    : HANDLERS[entity](push, item));
+  const receipt = { id, conflict: conflict ?? null, acceptedAt: push.now };
+  return { ...receipt, ...editOf(push, item) };
+}
+
 /** Gives each entry its `outcome`, and returns the receipts to store. */
 async function applyInOrder(push, entries, receipts) {
   const waitingLanes = new Set();
@@ -68,42 +88,22 @@ async function applyInOrder(push, entries, receipts) {
   for (const entry of entries) {
     const { item } = entry;
     try {
-      if (!receipts.has(item.id)) {
+      const repeated = receipts.has(item.id);
+      if (!repeated) {
         checkAllowed(push.sender, item);
         if (waitingLanes.has(laneOf(item))) throw new Waiting();
-        const conflict = (await HANDLERS[item.entity](push, item)) ?? null;
-        receipts.set(item.id, conflict);
-        issued.push({ id: item.id, conflict });
+        issued.push(await applyItem(push, item));
+        receipts.set(item.id, issued.at(-1));
       }
-      entry.outcome = successOf(receipts.get(item.id));
+      const { conflict, acceptedAt } = receipts.get(item.id);
+      entry.outcome = successOf(conflict);
+      entry.history = { acceptedAt, ...(repeated && { repeated }) };
     } catch (error) {
       entry.outcome = failureOf(error);
       if (error instanceof Waiting) waitingLanes.add(laneOf(item));
     }
   }
   return issued;
-}
-
-async function attachConflictingJobs({ rows, sender }, entries) {
-  if (sender.removed) return;
-  const conflicting = entries.filter(
-    ({ item, outcome }) =>
-      item.entity === "job" && outcome.status === "conflict",
-  );
-  // A receipt vouches for an item's id, and not for the job that a replay names.
-  const readable = await heldAmong(
-    rows.trx,
-    {
-      workspaceId: sender.workspaceId,
-      userId: sender.office ? undefined : sender.userId,
-    },
-    conflicting.map(({ item }) => item.entityId),
-  );
-  for (const { item, outcome } of conflicting) {
-    if (readable.has(item.entityId)) {
-      outcome.job = jobView(await rows.find("jobs", item.entityId));
-    }
-  }
 }
 
 function entryOf(sent) {
@@ -115,7 +115,8 @@ function entryOf(sent) {
 }
 
 /** Applies outbox items once each, in order, in one transaction. */
-export async function pushItems(context, caller, { items, ...named }) {
+export async function pushItems(context, caller, request) {
+  const { items, afterRestore, keepsHistory, ...named } = request;
   const now = context.now();
   const { userId } = caller;
   const { workspaceId } = await senderOf(context.db, caller, { ...named, now });
@@ -129,7 +130,9 @@ export async function pushItems(context, caller, { items, ...named }) {
       rows: new WorkingSet(trx, { workspaceId, rev }),
       // Read again under the lock, so that a removal can't slip in between.
       sender: await senderOf(trx, caller, { workspaceId, now }),
-      now: now.toISOString(),
+      receivedAt: context.now().toISOString(),
+      afterRestore,
+      keepsHistory,
       touchedVisits: new Set(),
       rerouted,
     };
@@ -144,9 +147,10 @@ export async function pushItems(context, caller, { items, ...named }) {
     await push.rows.save();
     await insertReceipts(
       trx,
-      issued.map((receipt) => ({ ...receipt, workspaceId, userId, rev })),
+      issued.map((receipt) => ({ ...receipt, workspaceId, userId })),
     );
     await attachConflictingJobs(push, valid);
+    await attachReceivedPhotos(push, valid);
     return { changed: issued.length > 0 };
   });
 
@@ -154,5 +158,12 @@ export async function pushItems(context, caller, { items, ...named }) {
   for (const workerId of rerouted) {
     context.notify(workerId, "Your route has changed.");
   }
-  return { results: entries.map(({ id, outcome }) => ({ id, ...outcome })) };
+  const results = entries.map(({ id, outcome, history }) => ({
+    id,
+    ...outcome,
+    ...(keepsHistory && history),
+  }));
+  if (!keepsHistory) return { results };
+  const { stamp } = await currentRevision(context.db, workspaceId);
+  return { results, stamp };
 }

@@ -12,7 +12,13 @@ import {
 } from "../../../rules/index.js";
 import { listMembers } from "../../queries/memberships.js";
 import { newestVersion } from "./templates.js";
-import { invalid, parseOrReject, Rejected, Waiting } from "./verdicts.js";
+import {
+  invalid,
+  parseOrReject,
+  Rejected,
+  waitForRow,
+  Waiting,
+} from "./verdicts.js";
 import { followOfficeChange, recordTransition, visitFor } from "./visits.js";
 
 const SCOPE_FIELDS = ["assigneeId", "date", "siteId", "templateVersionId"];
@@ -26,7 +32,7 @@ const lastVersionByOthers = (job, userId) =>
 
 /** The run that a change was made in, for a sender that did not name it. */
 function runOf(job, { run, version, status }) {
-  if (run) return Math.min(run, job.run);
+  if (run) return run;
   // A whole row that was read before the job was finished is no reopen.
   const sawAt = status === "scheduled" ? job.version : job.runVersion;
   if (version === undefined || version >= sawAt) return job.run;
@@ -126,11 +132,15 @@ async function applyOfficeFields(push, stored, { entityId, payload }) {
   if (!stored) parseOrReject(jobSchema, payload);
   const fields = await checkedOfficeFields(push, stored, payload);
   const job = stored ?? { id: entityId, ...UNWORKED, routeOrder: 0, run: 1 };
-  const reopens = payload.status === "scheduled" && isFinished(job);
+  // A phone reopens only what it saw finished, though that finish may come later.
+  const sawFinish = push.keepsHistory && payload.run === job.run;
+  const reopens =
+    payload.status === "scheduled" && (isFinished(job) || sawFinish);
   const change = reopens
     ? { ...fields, status: "scheduled", run: runOf(job, payload) }
     : fields;
-  return saveOfficeChange(push, stored, applyJobChange(job, change));
+  const base = reopens && sawFinish ? { ...job, status: "completed" } : job;
+  return saveOfficeChange(push, stored, applyJobChange(base, change));
 }
 
 async function applyTransition(push, job, payload) {
@@ -159,6 +169,10 @@ async function applyTransition(push, job, payload) {
 export async function applyJob(push, { entityId, op, payload: sent }) {
   const { rows, sender, now } = push;
   const stored = await rows.find("jobs", entityId);
+  if (!stored && !jobSchema.safeParse(sent).success) {
+    waitForRow(push);
+  }
+  if (sent.run > stored?.run) throw new Waiting("run");
   if (op === "delete") {
     if (stored && !stored.deletedAt) {
       await saveOfficeChange(push, stored, { ...stored, deletedAt: now });

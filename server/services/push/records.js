@@ -7,17 +7,25 @@ import {
 } from "../../../rules/index.js";
 import { hasHeldSite } from "../../queries/holders.js";
 import { findPin } from "../geocoding/index.js";
-import { invalid, parseOrReject, Rejected } from "./verdicts.js";
+import {
+  invalid,
+  parseOrReject,
+  Rejected,
+  waitIfRestored,
+} from "./verdicts.js";
 
 /** The stored row with the changed fields, or a new row if the item has them all. */
-async function mergedRow(rows, table, schema, { entityId, payload }) {
-  const stored = await rows.find(table, entityId);
+async function mergedRow(push, table, schema, { entityId, payload }) {
+  const stored = await push.rows.find(table, entityId);
   if (stored) return { ...stored, ...payload };
+  if (!schema.safeParse(payload).success) waitForRow(push);
   return { id: entityId, ...parseOrReject(schema, payload) };
 }
 
-async function softDelete({ rows, now }, table, id) {
+async function softDelete(push, table, id) {
+  const { rows, now } = push;
   const row = await rows.find(table, id);
+  if (!row) waitForRow(push);
   if (row && !row.deletedAt) {
     rows.put(table, { ...row, deletedAt: now, updatedAt: now });
   }
@@ -32,7 +40,7 @@ export async function applyCustomer(push, item) {
     }
     return;
   }
-  const customer = await mergedRow(rows, "customers", customerSchema, item);
+  const customer = await mergedRow(push, "customers", customerSchema, item);
   rows.put("customers", { ...customer, updatedAt: now });
 }
 
@@ -40,7 +48,7 @@ export async function applySite(push, item) {
   const { rows, now } = push;
   if (item.op === "delete") return softDelete(push, "sites", item.entityId);
 
-  const site = await mergedRow(rows, "sites", siteSchema, item);
+  const site = await mergedRow(push, "sites", siteSchema, item);
   if ((site.lat == null) !== (site.lng == null)) {
     throw invalid("lat, lng: a pin needs both.");
   }
@@ -61,9 +69,10 @@ export async function applySite(push, item) {
   }
 }
 
-export async function applySitePart({ rows, sender }, item) {
+export async function applySitePart(push, item) {
+  const { rows, sender } = push;
   const stored = await rows.find("siteParts", item.entityId);
-  const part = await mergedRow(rows, "siteParts", sitePartSchema, item);
+  const part = await mergedRow(push, "siteParts", sitePartSchema, item);
   if (stored && (stored.siteId !== part.siteId || stored.kind !== part.kind)) {
     throw invalid("siteId, kind: these never change for a part.");
   }
@@ -72,6 +81,7 @@ export async function applySitePart({ rows, sender }, item) {
     !sender.office &&
     !(await hasHeldSite(rows.trx, sender.userId, part.siteId))
   ) {
+    waitIfRestored(push, "siteId");
     throw new Rejected("forbidden", "You have had no job at this site.");
   }
   // A removed member's visit names its own parts; the site's list is not theirs.

@@ -4,7 +4,7 @@ import {
   templateContentSchema,
   templateProblems,
 } from "../../../rules/index.js";
-import { invalid, parseOrReject } from "./verdicts.js";
+import { invalid, parseOrReject, waitForRow } from "./verdicts.js";
 
 export async function newestVersion(rows, templateId) {
   const versions = await rows.children("templateVersions", templateId);
@@ -30,6 +30,13 @@ export async function addVersion({ rows, now }, { id, versionId, content }) {
   });
 }
 
+/** Versions are numbered as they arrive, so a copy of the newer one goes on top. */
+const makeCurrentAgain = ({ rows }, { templateId, content, createdAt }) =>
+  addVersion(
+    { rows, now: createdAt },
+    { id: templateId, versionId: randomUUID(), content },
+  );
+
 export async function applyTemplate(push, { entityId, op, payload }) {
   const { rows } = push;
   const freshId = randomUUID();
@@ -54,10 +61,14 @@ export async function applyTemplate(push, { entityId, op, payload }) {
     if (!isDeepStrictEqual(taken?.content, content)) {
       const unused = taken ? freshId : versionId;
       await addVersion(push, { id: entityId, versionId: unused, content });
+      if (push.isResent && newest?.createdAt > push.now) {
+        await makeCurrentAgain(push, newest);
+      }
     }
   }
 
   const current = await newestVersion(rows, entityId);
+  if (!current) waitForRow(push);
   if (current && archived !== undefined) {
     rows.put("templateVersions", { ...current, archived });
   }

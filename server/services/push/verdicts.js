@@ -24,6 +24,16 @@ export class Waiting extends Error {
   }
 }
 
+/** A phone changes only rows that it has held, so one that is missing is on its way. */
+export function waitForRow({ keepsHistory }) {
+  if (keepsHistory) throw new Waiting("entityId");
+}
+
+/** What a restore lost may be on another phone still, so the item waits for it. */
+export function waitIfRestored({ afterRestore }, field) {
+  if (afterRestore) throw new Waiting(field);
+}
+
 export const invalid = (message) => new Rejected("invalid", message);
 
 export function parseOrReject(schema, value) {

@@ -6,7 +6,7 @@ import {
   raisesStatus,
   visitId,
 } from "../../../rules/index.js";
-import { Rejected } from "./verdicts.js";
+import { Rejected, waitIfRestored } from "./verdicts.js";
 
 /** Something new to look at puts a reviewed visit back before the office. */
 export function withConflicts(visit, codes) {
@@ -33,7 +33,8 @@ export async function conflictsOf({ rows, sender }, job, visit) {
 }
 
 /** The sender's visit for this run. A new one is not stored until it is saved. */
-export async function visitFor({ rows, sender }, job, { run, seen }) {
+export async function visitFor(push, job, { run, seen }) {
+  const { rows, sender } = push;
   const { userId } = sender;
   const id = visitId({ jobId: job.id, run, userId });
   const stored = (await rows.children("visits", job.id)).find(
@@ -45,13 +46,15 @@ export async function visitFor({ rows, sender }, job, { run, seen }) {
   const holdings = (await rows.children("jobHolders", job.id)).filter(
     (holder) => sender.office || holder.userId === userId,
   );
+  const heldThere = holdings.some(({ siteId }) => siteId === visit.siteId);
+  if (holdings.length === 0 || (seen && !heldThere)) {
+    waitIfRestored(push, "visit");
+  }
   if (holdings.length === 0) {
     throw new Rejected("forbidden", "This job was never given to you.");
   }
   // Work is filed only under a site that the job had while the sender held it.
-  if (!holdings.some(({ siteId }) => siteId === visit.siteId)) {
-    visit.siteId = holdings.at(-1).siteId;
-  }
+  if (!heldThere) visit.siteId = holdings.at(-1).siteId;
   await rows.require("templateVersions", visit.templateVersionId, "visit");
   return visit;
 }

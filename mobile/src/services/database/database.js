@@ -15,8 +15,8 @@ function countedIds(hex) {
 }
 
 async function inTransaction(connection, work) {
-  await connection.query("BEGIN IMMEDIATE");
   try {
+    await connection.query("BEGIN IMMEDIATE");
     const result = await work();
     await connection.query("COMMIT");
     return result;

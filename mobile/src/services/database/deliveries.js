@@ -1,14 +1,17 @@
 // What sync reads from the outbox and the uploads, and notes in them.
-import { MERGED } from "../../../../rules/index.js";
+import { editedFields, MERGED, withoutEdits } from "../../../../rules/index.js";
+import { requestWholeDownload } from "./downloads.js";
 import { addNotice } from "./notices.js";
+import { UNSENT } from "./outbox.js";
 import { AWAITING_BYTES } from "./queries/syncStatus.js";
 import { LIST } from "./tables.js";
 
-const acknowledged = (tx, row) => ({
+const acknowledged = (tx, row, { acceptedAt = tx.now() }) => ({
   ...row,
   state: "acknowledged",
   lastError: null,
-  acknowledgedAt: tx.now(),
+  coversDownload: undefined,
+  acceptedAt,
 });
 
 const failed = (row, message, state = "queued") => ({
@@ -16,6 +19,7 @@ const failed = (row, message, state = "queued") => ({
   state,
   attempts: row.attempts + 1,
   lastError: message,
+  isWaiting: undefined,
 });
 
 export const queuedItems = (tx, { exceptLanes, limit }) =>
@@ -25,11 +29,44 @@ export const queuedItems = (tx, { exceptLanes, limit }) =>
     [exceptLanes, limit],
   );
 
-function afterVerdict(tx, item, { status, code, message = code }) {
+function afterVerdict(tx, item, verdict) {
+  const { status, code, message = code } = verdict;
   if (status === "rejected") return failed(item, message, "rejected");
-  if (status === "retry") return failed(item, message);
-  return acknowledged(tx, item);
+  if (status === "retry") return { ...failed(item, message), isWaiting: true };
+  return acknowledged(tx, item, verdict);
 }
+
+const isEdit = (item) =>
+  item.entity === "template" || editedFields(item).length > 0;
+
+/** A refused edit that is sent again must not undo the later ones that passed it. */
+async function outdatePassedEdits(tx, edits) {
+  const unsent = await tx.list(
+    "outbox",
+    `WHERE entityId IN ${LIST} AND +${UNSENT}`,
+    [edits.map(({ entityId }) => entityId)],
+  );
+  const passedIds = new Set(unsent.map(({ entityId }) => entityId));
+  for (const edit of edits.filter(({ entityId }) => passedIds.has(entityId))) {
+    const passed = await tx.list(
+      "outbox",
+      `WHERE entityId = ? AND +${UNSENT}
+       AND seq < (SELECT seq FROM outbox WHERE id = ?)`,
+      [edit.entityId, edit.id],
+    );
+    const justBefore = new Date(Date.parse(edit.acceptedAt) - 1).toISOString();
+    for (const item of passed.filter(isEdit)) {
+      const payload = withoutEdits(item, editedFields(edit));
+      const acceptedAt = item.acceptedAt ?? justBefore;
+      if (payload) await tx.put("outbox", { ...item, payload, acceptedAt });
+      else await tx.remove("outbox", "WHERE id = ?", [item.id]);
+    }
+  }
+}
+
+// Such an item may change nothing, and then the server won't send its row again.
+const leavesRowStale = (item, { repeated, acceptedAt }) =>
+  acceptedAt && item.coversDownload && (repeated || item.acceptedAt);
 
 /** An item that a newer edit replaced on the way is no longer there to settle. */
 export async function settleItems(tx, verdicts) {
@@ -38,10 +75,20 @@ export async function settleItems(tx, verdicts) {
     verdicts.map(({ id }) => id),
   );
   const known = verdicts.filter(({ id }) => items.has(id));
-  await tx.put(
-    "outbox",
-    known.map((verdict) => afterVerdict(tx, items.get(verdict.id), verdict)),
+  const settled = known.map((verdict) =>
+    afterVerdict(tx, items.get(verdict.id), verdict),
   );
+  await tx.put("outbox", settled);
+  await outdatePassedEdits(
+    tx,
+    settled.filter((item) => item.state === "acknowledged" && isEdit(item)),
+  );
+  if (known.some((verdict) => leavesRowStale(items.get(verdict.id), verdict))) {
+    await requestWholeDownload(tx);
+  }
+  for (const verdict of known.filter(({ remoteUrl }) => remoteUrl)) {
+    await noteUploaded(tx, { ...verdict, id: items.get(verdict.id).entityId });
+  }
   const conflicts = known.filter(({ status }) => status === "conflict");
   for (const { id, code, message } of conflicts) {
     if (code === MERGED) continue;
@@ -79,9 +126,9 @@ export const queuedUploads = (tx) =>
     `WHERE state = 'queued' AND ${AWAITING_BYTES} ORDER BY attempts, seq`,
   );
 
-export async function noteUploaded(tx, { id, remoteUrl }) {
+export async function noteUploaded(tx, { id, remoteUrl, acceptedAt }) {
   const upload = await tx.get("uploads", id);
-  if (upload) await tx.put("uploads", acknowledged(tx, upload));
+  if (upload) await tx.put("uploads", acknowledged(tx, upload, { acceptedAt }));
   const photo = await tx.get("photos", id);
   if (photo && remoteUrl) await tx.put("photos", { ...photo, remoteUrl });
 }

@@ -1,6 +1,6 @@
 // Stores what a pull brought, with the unsent changes shown over it.
-import { effectsOf } from "./effects.js";
 import { UNSENT, unsentItems } from "./outbox.js";
+import { withUnsentChanges } from "./overlay.js";
 import { keyOf } from "./schema.js";
 import { LIST } from "./tables.js";
 
@@ -30,21 +30,6 @@ const WITHDRAWABLE = ["customers", "sites", "jobs"];
 
 const HAS_UNSENT = `id IN (SELECT entityId FROM outbox WHERE ${UNSENT})`;
 
-async function unsentOverlay(tx) {
-  const effects = new Map();
-  for (const item of await unsentItems(tx)) {
-    for (const { table, id, apply } of effectsOf(item, tx)) {
-      const target = `${table}/${id}`;
-      effects.set(target, [...(effects.get(target) ?? []), apply]);
-    }
-  }
-  return (table, row) =>
-    (effects.get(`${table}/${row.id}`) ?? []).reduce(
-      (current, apply) => apply(current),
-      row,
-    );
-}
-
 // The server learns a visit's basis and flags only when it is completed.
 async function withLocalFields(tx, visits) {
   const held = await tx.byId(
@@ -66,9 +51,8 @@ async function withLocalFields(tx, visits) {
 async function storeRows(tx, lists) {
   const tables = DOWNLOADED_TABLES.filter((table) => lists[table]?.length > 0);
   if (tables.length === 0) return;
-  const overlay = await unsentOverlay(tx);
-  for (const table of tables) {
-    const rows = lists[table].map((row) => overlay(table, row)).filter(Boolean);
+  const downloaded = tables.map((table) => [table, lists[table]]);
+  for (const [table, rows] of await withUnsentChanges(tx, downloaded)) {
     await tx.put(
       table,
       table === "visits" ? await withLocalFields(tx, rows) : rows,
@@ -97,8 +81,7 @@ async function withdraw(tx, table, ids) {
 async function awaitConfirmation(tx) {
   await tx.remove("unconfirmed");
   for (const table of DOWNLOADED_TABLES) {
-    const wasDownloaded =
-      table === "jobs" ? "data ->> 'version' IS NOT NULL" : `NOT ${HAS_UNSENT}`;
+    const wasDownloaded = `NOT ${HAS_UNSENT}${table === "jobs" ? " OR data ->> 'version'" : ""}`;
     await tx.sql(
       `INSERT INTO unconfirmed SELECT ?, id FROM ${table} WHERE ${wasDownloaded}`,
       [table],
@@ -117,29 +100,47 @@ export async function jobsWithOwnWork(tx) {
   return rows.map(({ lane }) => lane);
 }
 
-async function neededByOwnWork(tx) {
+/**
+ * The ids that this user's unfinished work needs. Where the download brought the
+ * job or the site, it brought all that belongs to it, and the rest is stale.
+ */
+async function neededByOwnWork(tx, unconfirmed) {
   const jobIds = await jobsWithOwnWork(tx);
-  const ofJobs = (table) => tx.list(table, `WHERE jobId IN ${LIST}`, [jobIds]);
-  const visits = await ofJobs("visits");
-  const jobs = [...(await tx.byId("jobs", jobIds)).values()];
-  const siteIds = [...visits, ...jobs].map(({ siteId }) => siteId);
+  const within = (table, column, ids) =>
+    tx.list(table, `WHERE ${column} IN ${LIST}`, [ids]);
+  const jobs = await within("jobs", "id", jobIds);
+  const visits = (await within("visits", "jobId", jobIds)).filter(
+    ({ userId }) => userId === tx.userId,
+  );
+  const unseenVisitIds = visits
+    .filter(({ jobId }) => unconfirmed.has(`jobs/${jobId}`))
+    .map(({ id }) => id);
+  const unseenSiteIds = [...visits, ...jobs]
+    .map(({ siteId }) => siteId)
+    .filter((id) => unconfirmed.has(`sites/${id}`));
   const others = [
-    ...(await ofJobs("results")),
-    ...(await ofJobs("photos")),
-    ...(await tx.list("siteParts", `WHERE siteId IN ${LIST}`, [siteIds])),
-    ...(await tx.list("templates", "WHERE data ->> 'provisional'")),
+    ...(await within("results", "visitId", unseenVisitIds)),
+    ...(await within("photos", "visitId", unseenVisitIds)),
+    ...(await within("siteParts", "siteId", unseenSiteIds)),
   ];
+  const unsent = await unsentItems(tx);
+  const ofEntity = (name) => unsent.filter(({ entity }) => entity === name);
   return new Set([
-    ...siteIds,
+    ...unseenSiteIds,
     ...[...visits, ...jobs].map((row) => row.templateVersionId),
-    ...[...visits, ...others].map((row) => row.versionId ?? row.id),
+    ...[...visits, ...others].map(({ id }) => id),
+    ...ofEntity("template").map(({ payload }) => payload.versionId),
+    ...ofEntity("siteFact").map(({ payload }) => payload.siteId),
   ]);
 }
 
 async function withdrawUnconfirmed(tx) {
   const rows = await tx.sql("SELECT source, id FROM unconfirmed");
   if (rows.length === 0) return;
-  const needed = await neededByOwnWork(tx);
+  const needed = await neededByOwnWork(
+    tx,
+    new Set(rows.map(({ source, id }) => `${source}/${id}`)),
+  );
   for (const table of DOWNLOADED_TABLES) {
     const mayGo = (id) => WITHDRAWABLE.includes(table) || !needed.has(id);
     const ids = rows.filter((row) => row.source === table).map(({ id }) => id);

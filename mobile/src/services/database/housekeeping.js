@@ -4,6 +4,7 @@ import { isOffice } from "../../../../rules/index.js";
 import { DOWNLOADED_TABLES, jobsWithOwnWork } from "./downloads.js";
 import { addNotice } from "./notices.js";
 import { UNSENT } from "./outbox.js";
+import { ageRestore } from "./restore.js";
 import { LIST } from "./tables.js";
 
 const DAYS_KEPT = 14;
@@ -53,17 +54,21 @@ async function dropUnusedRecords(tx) {
   );
 }
 
-async function dropOldHistory(tx) {
-  const cutoff = subDays(tx.now(), DAYS_KEPT).toISOString();
-  const isOld = "WHERE state = 'acknowledged' AND acknowledgedAt < ?";
+async function dropOldHistory(tx, now) {
+  const cutoff = subDays(now, DAYS_KEPT).toISOString();
+  await ageRestore(tx, { now, cutoff });
+  const isOld = "WHERE state = 'acknowledged' AND acceptedAt < ?";
   await tx.remove("outbox", isOld, [cutoff]);
   const photoIds = await tx.remove("uploads", isOld, [cutoff]);
   await tx.remove("photoBytes", `WHERE id IN ${LIST}`, [photoIds]);
   await tx.remove("notices", "WHERE data ->> 'at' < ?", [cutoff]);
 }
 
-/** For the end of a download, when the phone knows all that is in view. */
-export async function tidyUp(tx) {
+/**
+ * For the end of a download, when the phone knows all that is in view. `today`
+ * is the server's, which it names when the phone's clock is wrong.
+ */
+export async function tidyUp(tx, { today }) {
   await dropWithdrawnJobs(tx);
   await dropUnusedRecords(tx);
   await tx.remove(
@@ -71,15 +76,16 @@ export async function tidyUp(tx) {
     `WHERE visitId IS NOT NULL AND NOT EXISTS
        (SELECT 1 FROM visits WHERE id = drafts.visitId AND status = 'started')`,
   );
-  await dropOldHistory(tx);
+  await dropOldHistory(tx, today ? `${today}T00:00:00.000Z` : tx.now());
 }
 
 /** Leaves only the unsent work of someone who is no longer a member. */
 export async function forgetCompany(tx) {
-  const local = ["drafts", "lastAnswers", "notices", "milestones", "syncState"];
+  const local = ["drafts", "lastAnswers", "notices", "milestones"];
   for (const table of [...DOWNLOADED_TABLES, ...local, "unconfirmed"]) {
     await tx.remove(table);
   }
+  await tx.remove("syncState", "WHERE id != 'restore'");
   await tx.remove("outbox", "WHERE state = 'acknowledged'");
   await tx.remove("uploads", "WHERE state = 'acknowledged'");
   await tx.remove("photoBytes", "WHERE id NOT IN (SELECT id FROM uploads)");

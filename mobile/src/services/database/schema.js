@@ -43,10 +43,10 @@ export const TABLES = {
   photos: fields("visitId", "jobId"),
   memberships: fields("userId"),
   outbox: {
-    ...fields("lane", "entityId", "state", "attempts", "acknowledgedAt"),
+    ...fields("lane", "entityId", "state", "attempts", "acceptedAt"),
     recordedAt: (item) => item.payload.recordedAt,
   },
-  uploads: fields("jobId", "state", "attempts", "acknowledgedAt"),
+  uploads: fields("jobId", "state", "attempts", "acceptedAt"),
   drafts: fields("visitId"),
   lastAnswers: {},
   notices: {},
@@ -114,11 +114,11 @@ export const MIGRATIONS = [
     ...jsonTable("memberships", ["userId"], ["userId"]),
     ...jsonTable(
       "outbox",
-      words("lane entityId state attempts acknowledgedAt recordedAt"),
-      ["lane, recordedAt", "entityId", "state, acknowledgedAt"],
+      words("lane entityId state attempts acceptedAt recordedAt"),
+      ["lane, recordedAt", "entityId", "state, acceptedAt"],
     ),
-    ...jsonTable("uploads", words("jobId state attempts acknowledgedAt"), [
-      "state, acknowledgedAt",
+    ...jsonTable("uploads", words("jobId state attempts acceptedAt"), [
+      "state, acceptedAt",
     ]),
     ...jsonTable("drafts", ["visitId"], ["visitId"]),
     ...jsonTable("lastAnswers"),

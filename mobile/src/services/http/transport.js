@@ -51,10 +51,12 @@ function decode(reply, as) {
 /**
  * Gives `send({method, path, params, body | bytes, as, token, ...})`, which
  * answers the reply's JSON (or "text" or "bytes") or throws a RequestError.
+ * `adapter` is an axios adapter to use in place of the platform's.
  */
-export function createTransport({ serverUrl, gzip }) {
+export function createTransport({ serverUrl, gzip, adapter }) {
   const http = axios.create({
     baseURL: serverUrl,
+    adapter,
     // The token goes to our server only, whatever address a row names.
     allowAbsoluteUrls: false,
     proxy: false,

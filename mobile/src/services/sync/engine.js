@@ -3,6 +3,7 @@
 import { noteSuccess, requeueRejected } from "../database/deliveries.js";
 import { QUEUED } from "../database/outbox.js";
 import { RequestError } from "../http/errors.js";
+import { isRestored } from "./history.js";
 import { createLoop } from "./loop.js";
 import { uploadPhotos } from "./photos.js";
 import { pullChanges } from "./pull.js";
@@ -22,6 +23,7 @@ export function createEngine({ timers, isOnline, onActivity, log, ...rest }) {
 
   function countsAsAttempt(error) {
     if (stopping.signal.aborted || error.kind === "lapsed") return false;
+    if (isRestored(error)) return false;
     return error.kind !== "unreachable" || error.status !== null || isOnline();
   }
 
@@ -35,14 +37,15 @@ export function createEngine({ timers, isOnline, onActivity, log, ...rest }) {
     try {
       return await pushOutbox(link);
     } catch (error) {
-      if (admitPage && error.status) await pullChanges(link);
+      if (admitPage && error.status && !isRestored(error))
+        await pullChanges(link);
       throw error;
     } finally {
       photos.runForNewWork();
     }
   }
 
-  async function syncRecords({ full }) {
+  async function syncRecords({ full, again }) {
     onActivity({ syncing: true });
     try {
       const { sent, waiting, needsPull } = await push();
@@ -51,6 +54,9 @@ export function createEngine({ timers, isOnline, onActivity, log, ...rest }) {
       onActivity({ syncing: false, problem: null });
       return waiting ? "waiting" : "done";
     } catch (error) {
+      if (isRestored(error) && !again) {
+        return syncRecords({ full: true, again: true });
+      }
       onActivity({ syncing: false, problem: error.message });
       return outcomeOf(error);
     }

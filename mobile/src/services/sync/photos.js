@@ -6,24 +6,34 @@ import {
 } from "../database/deliveries.js";
 import { imageTypeOf } from "../database/imageType.js";
 import { photoBytes } from "../database/queries/visits.js";
+import { noteStamp, seenStamps } from "../database/restore.js";
 import { unreachable } from "../http/errors.js";
+import { withHistory } from "./history.js";
 
 const TIMEOUT_MS = 120_000;
 
 // Refusals that say nothing against the photo itself.
 const PASSING = [401, 404, 408, 429];
 
-async function upload({ db, client, signal }, id) {
+async function upload(link, id) {
+  const { db, client, signal } = link;
   const bytes = await db.read(photoBytes, { photoId: id });
   if (!bytes) return;
-  const reply = await client.post(`/photos/${id}`, undefined, {
-    bytes,
-    contentType: imageTypeOf(bytes),
-    timeout: TIMEOUT_MS,
-    signal,
-  });
+  const seen = await db.read(seenStamps);
+  const reply = await withHistory(link, seen, (params) =>
+    client.post(`/photos/${id}`, undefined, {
+      params,
+      bytes,
+      contentType: imageTypeOf(bytes),
+      timeout: TIMEOUT_MS,
+      signal,
+    }),
+  );
   if (typeof reply?.remoteUrl !== "string") throw unreachable();
-  await db.write(noteUploaded, { id, remoteUrl: reply.remoteUrl });
+  await db.write(async (tx) => {
+    await noteUploaded(tx, { ...reply, id });
+    await noteStamp(tx, "upload", reply.stamp);
+  });
 }
 
 /** Answers whether the photo is still to be tried again. */

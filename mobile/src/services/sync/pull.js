@@ -5,24 +5,34 @@ import {
   storePage,
 } from "../database/downloads.js";
 import { tidyUp } from "../database/housekeeping.js";
+import { noteStamp, seenStamps } from "../database/restore.js";
 import { unreachable } from "../http/errors.js";
+import { withHistory } from "./history.js";
 
 const TIMEOUT_MS = 30_000;
 
 /** Downloads what changed, page by page. `admitPage` may turn a page away. */
-export async function pullChanges({ db, client, signal, now, admitPage }) {
+export async function pullChanges(link) {
+  const { db, client, signal, now, admitPage } = link;
   await db.write(forgetCursorIfRequested);
   for (;;) {
-    const page = await client.get("/sync/pull", {
-      params: { since: await db.read(pullCursor), today: localDay(now()) },
-      timeout: TIMEOUT_MS,
-      signal,
-    });
+    const { since, seen } = await db.read(async (tx) => ({
+      since: await pullCursor(tx),
+      seen: await seenStamps(tx),
+    }));
+    const page = await withHistory(link, seen, (params) =>
+      client.get("/sync/pull", {
+        params: { ...params, since, today: localDay(now()) },
+        timeout: TIMEOUT_MS,
+        signal,
+      }),
+    );
     if (typeof page?.cursor !== "string") throw unreachable();
     if (!(await admitPage(page))) return;
     await db.write(async (tx) => {
       await storePage(tx, page);
-      if (!page.more) await tidyUp(tx);
+      await noteStamp(tx, "pull", page.stamp);
+      if (!page.more) await tidyUp(tx, page);
     });
     if (!page.more) return;
   }

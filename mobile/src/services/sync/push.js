@@ -4,10 +4,12 @@ import {
   queuedItems,
   settleItems,
 } from "../database/deliveries.js";
+import { isAfterRestore, noteStamp, seenStamps } from "../database/restore.js";
 import { unreachable } from "../http/errors.js";
+import { withHistory } from "./history.js";
 
 const TIMEOUT_MS = 30_000;
-const WIRE_FIELDS = ["id", "entity", "entityId", "op", "payload"];
+const WIRE_FIELDS = ["id", "entity", "entityId", "op", "payload", "acceptedAt"];
 const VERDICTS = ["applied", "conflict", "rejected", "retry"];
 
 // A character takes up to three bytes, and the rest is room for the envelope.
@@ -28,17 +30,23 @@ function oneRequestOf(items) {
   return overflow === -1 ? items : items.slice(0, Math.max(overflow, 1));
 }
 
-async function send({ db, client, workspaceId, signal }, items) {
-  const reply = await client.post(
-    "/sync/push",
-    { workspaceId, items: items.map(onWire) },
-    { compress: true, timeout: TIMEOUT_MS, signal },
+async function send(link, { items, seen, afterRestore }) {
+  const { db, client, workspaceId, signal } = link;
+  const reply = await withHistory(link, seen, (params) =>
+    client.post(
+      "/sync/push",
+      { workspaceId, afterRestore, items: items.map(onWire) },
+      { params, compress: true, timeout: TIMEOUT_MS, signal },
+    ),
   );
   const verdicts = items.map((_, at) => reply?.results?.[at]);
   const namesItsItem = (verdict, at) =>
     verdict?.id === items[at].id && VERDICTS.includes(verdict.status);
   if (!verdicts.every(namesItsItem)) throw unreachable();
-  await db.write(settleItems, verdicts);
+  await db.write(async (tx) => {
+    await settleItems(tx, verdicts);
+    await noteStamp(tx, "push", reply.stamp);
+  });
   return verdicts.map(({ status }, at) => ({ ...items[at], status }));
 }
 
@@ -49,12 +57,13 @@ async function countFailure({ db, countsAsAttempt }, items, error) {
 }
 
 // When a request keeps failing as a whole, this finds the job at fault and lets the others go.
-async function sendLaneByLane(link, items) {
+async function sendLaneByLane(link, batch) {
+  const { items } = batch;
   const outcomes = [];
   for (const lane of new Set(items.map((item) => item.lane))) {
     const own = items.filter((item) => item.lane === lane);
     try {
-      outcomes.push(...(await send(link, own)));
+      outcomes.push(...(await send(link, { ...batch, items: own })));
     } catch (error) {
       await countFailure(link, own, error);
       if (!ITEM_MAY_CAUSE.includes(error.status)) throw error;
@@ -64,16 +73,17 @@ async function sendLaneByLane(link, items) {
   return outcomes;
 }
 
-async function sendBatch(link, items) {
+async function sendBatch(link, batch) {
+  const { items } = batch;
   try {
-    return await send(link, items);
+    return await send(link, batch);
   } catch (error) {
     const [oldest] = items;
     const isWorthSplitting =
       ITEM_MAY_CAUSE.includes(error.status) &&
       oldest.attempts >= FAILURES_BEFORE_SPLITTING &&
       items.some(({ lane }) => lane !== oldest.lane);
-    if (isWorthSplitting) return sendLaneByLane(link, items);
+    if (isWorthSplitting) return sendLaneByLane(link, batch);
     await countFailure(link, items, error);
     throw error;
   }
@@ -83,19 +93,25 @@ async function sendBatch(link, items) {
 const isRoutine = ({ entity, status }) =>
   status === "applied" && (entity === "stepResult" || entity === "photo");
 
+// Read together, so that new work can't pass what a restore has just queued again.
+const nextBatch = async (tx, exceptLanes) => ({
+  items: oneRequestOf(
+    await queuedItems(tx, { exceptLanes, limit: LIMITS.itemsPerPush }),
+  ),
+  seen: await seenStamps(tx),
+  afterRestore: await isAfterRestore(tx),
+});
+
 /** Sends the outbox in order. Answers `{sent, waiting, needsPull}`. */
 export async function pushOutbox(link) {
   const waitingLanes = new Set();
   let sent = false;
   let needsPull = false;
   for (;;) {
-    const items = await link.db.read(queuedItems, {
-      exceptLanes: [...waitingLanes],
-      limit: LIMITS.itemsPerPush,
-    });
-    if (items.length === 0) break;
+    const batch = await link.db.read(nextBatch, [...waitingLanes]);
+    if (batch.items.length === 0) break;
     sent = true;
-    for (const outcome of await sendBatch(link, oneRequestOf(items))) {
+    for (const outcome of await sendBatch(link, batch)) {
       if (outcome.status === "retry") waitingLanes.add(outcome.lane);
       else needsPull ||= !isRoutine(outcome);
     }

@@ -27,10 +27,11 @@ function createSecrets() {
 /**
  * The shipped database, session and sync code, signed in as `person` and with
  * its first download done. After that it syncs only on `sync()`, `retry()` and
- * `wait(ms)`. `server` needs only a `url`.
+ * `wait(ms)`. `server` needs only a `url`. `deviceFor(phone)` replaces parts of
+ * the device at each launch.
  */
 export async function openPhone(server, person, options = {}) {
-  const { encrypted, wrapDriver = (driver) => driver } = options;
+  const { encrypted, wrapDriver = (driver) => driver, deviceFor } = options;
   const folder = mkdtempSync(join(tmpdir(), "phone-"));
   const timers = createTimers();
   const events = new EventEmitter();
@@ -38,6 +39,7 @@ export async function openPhone(server, person, options = {}) {
     folder,
     files: () => readdirSync(folder),
     clock: createClock(),
+    timers,
     secrets: createSecrets(),
     /** What the system claims. Use the server's faults to really cut it off. */
     online: true,
@@ -102,11 +104,12 @@ export async function openPhone(server, person, options = {}) {
           events.emit("session");
         },
         onSync: (change) => Object.assign(phone.status, change),
+        ...deviceFor?.(phone),
       });
       await phone.session.restore();
     },
     async close() {
-      await phone.session.close();
+      await phone.session?.close();
       rmSync(folder, { recursive: true });
     },
   };

@@ -2,7 +2,8 @@
 export function createTimers() {
   const pending = new Set();
   let elapsed = 0;
-  return {
+  const soonest = () => [...pending].sort((a, b) => a.due - b.due)[0];
+  const timers = {
     setTimeout(action, delay) {
       const timer = { action, due: elapsed + delay };
       pending.add(timer);
@@ -14,7 +15,7 @@ export function createTimers() {
     async advance(ms, settle) {
       const end = elapsed + ms;
       for (;;) {
-        const [timer] = [...pending].sort((a, b) => a.due - b.due);
+        const timer = soonest();
         if (!timer || timer.due > end) break;
         pending.delete(timer);
         elapsed = timer.due;
@@ -23,5 +24,9 @@ export function createTimers() {
       }
       elapsed = end;
     },
+    fireNext: (settle) =>
+      timers.advance((soonest()?.due ?? elapsed) - elapsed, settle),
+    clear: () => pending.clear(),
   };
+  return timers;
 }

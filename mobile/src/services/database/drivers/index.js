@@ -16,6 +16,8 @@ async function unlock(database, key) {
     );
   }
   await database.execAsync("PRAGMA journal_mode = WAL");
+  // On iOS a plain fsync leaves the data in the drive's cache.
+  await database.execAsync("PRAGMA fullfsync = ON");
 }
 
 export const driver = {
