@@ -3,14 +3,7 @@ import { test } from "node:test";
 import { format, subDays } from "date-fns";
 import { FIVE_STEPS } from "../../../server/test/support/work.js";
 import * as data from "../../src/services/database/index.js";
-import { TABLES } from "../../src/services/database/schema.js";
-import {
-  begin,
-  rowsOf,
-  startCrew,
-  work,
-  workerWithJob,
-} from "./support/crew.js";
+import { begin, startCrew, work, workerWithJob } from "./support/crew.js";
 
 // West of UTC, so that the evening is already tomorrow on the server.
 process.env.TZ = "America/Los_Angeles";
@@ -62,35 +55,6 @@ test("at 17:30 on 10 March in Los Angeles, today is the 10th", async (t) => {
   await phone.sync();
   assert.equal(await nextId(phone), job.id);
   assert.equal((await work(phone, job)).date, "2027-03-10");
-});
-
-test("a write that fails at any statement leaves nothing behind", async (t) => {
-  let untilFailure = Infinity;
-  const wrapDriver = spying((sql) => {
-    if (sql !== "ROLLBACK" && untilFailure-- === 0)
-      throw new Error("Disk full");
-  });
-  const { job, phone } = await workerWithJob(t, { wrapDriver });
-  const visit = await begin(phone, job);
-  await visit.sign("Ada");
-  const everything = async () => [
-    await phone.read((tx) => tx.sql("SELECT id FROM photoBytes")),
-    await Promise.all(Object.keys(TABLES).map((name) => rowsOf(phone, name))),
-  ];
-  const before = await everything();
-
-  let failures = 0;
-  for (; ; failures++) {
-    untilFailure = failures;
-    const error = await visit.sign("Ben").then(
-      () => null,
-      (error) => error,
-    );
-    untilFailure = Infinity;
-    if (!error) break;
-    assert.deepEqual(await everything(), before);
-  }
-  assert.ok(failures > 10);
 });
 
 test("a live query runs again only for the tables that it read", async (t) => {

@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { item, pull, pushAll } from "../../../server/test/support/work.js";
 import * as data from "../../src/services/database/index.js";
+import { discardRefused } from "../../src/services/database/operations/discard.js";
 import { assertBadge, rowsOf, startCrew, work } from "./support/crew.js";
 
 const PUSH = "POST /sync/push";
@@ -59,12 +60,27 @@ test("a delete or an archive waits for the refused item that makes its row", asy
   );
   const { id } = await refuse(data.saveTemplate, { content: job.template });
   await send(data.archiveTemplate, { id });
+  assertBadge(desk, 4, 2);
+  assert.equal(desk.status.problem, null);
 
   await desk.retry();
   assertBadge(desk, 0);
   const { customers, templates } = await pull(crew.owner);
   assert.ok(customers.every(({ name }) => name !== "Typo"));
   assert.equal(templates.find((row) => row.id === id).archived, true);
+});
+
+test("discarding a refused customer leaves nothing waiting for it", async (t) => {
+  const { desk, send, refuse } = await deskWithJob(t);
+  const { id: customerId } = await refuse(data.saveCustomer, { name: "Typo" });
+  const site = await send(data.saveSite, { customerId, address: "1 Elm" });
+  await send(data.saveSite, { id: site.id, accessNotes: "Gate" });
+  for (let left = 3; left > 0; left--) {
+    const [oldest] = await desk.read(data.syncQueue);
+    await send(discardRefused, oldest);
+    assert.equal(desk.status.pending, left - 1);
+  }
+  assert.equal((await rowsOf(desk, "sites")).length, 1);
 });
 
 test("work on a reopened job waits for a refused reopen, and keeps its own run", async (t) => {

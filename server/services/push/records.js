@@ -11,6 +11,7 @@ import {
   invalid,
   parseOrReject,
   Rejected,
+  waitForRow,
   waitIfRestored,
 } from "./verdicts.js";
 

@@ -10,6 +10,7 @@ const acknowledged = (tx, row, { acceptedAt = tx.now() }) => ({
   ...row,
   state: "acknowledged",
   lastError: null,
+  isWaiting: undefined,
   coversDownload: undefined,
   acceptedAt,
 });

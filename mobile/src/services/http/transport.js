@@ -2,6 +2,7 @@ import axios from "axios";
 import { errorOfReply, unreachable } from "./errors.js";
 
 const TIMEOUT_MS = 20_000;
+const SECOND_TRY_PATIENCE = 4;
 const WORTH_COMPRESSING = 1000;
 
 function jsonIn({ data, headers }) {
@@ -63,11 +64,17 @@ export function createTransport({ serverUrl, gzip, adapter }) {
     transformRequest: [],
     transformResponse: [],
     validateStatus: null,
+    transitional: { clarifyTimeoutError: true },
   });
+
+  // On Android a timeout covers the whole call, so on a slow link that works the
+  // same large call would fail for ever. Its next try gets longer.
+  const timedOut = new Set();
 
   return async function send(request) {
     const { method, path, params, as, token, signal } = request;
     const { data, headers } = await encode(request, gzip);
+    const patience = timedOut.delete(path) ? SECOND_TRY_PATIENCE : 1;
     const reply = await http
       .request({
         method,
@@ -76,10 +83,11 @@ export function createTransport({ serverUrl, gzip, adapter }) {
         data,
         headers: { ...headers, Authorization: token && `Bearer ${token}` },
         responseType: as === "bytes" ? "arraybuffer" : "text",
-        timeout: request.timeout ?? TIMEOUT_MS,
+        timeout: (request.timeout ?? TIMEOUT_MS) * patience,
         signal,
       })
-      .catch(() => {
+      .catch((error) => {
+        if (error.code === "ETIMEDOUT") timedOut.add(path);
         throw unreachable();
       });
     return decode(reply, as);

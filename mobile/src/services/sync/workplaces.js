@@ -17,7 +17,9 @@ async function openWorkplace({ vault, member, onStatus, ...link }) {
   }
   workplace.engine = createEngine({ ...link, db, workspaceId });
   db.watch(syncStatus, undefined, ({ data }) => {
-    workplace.status = data ?? workplace.status;
+    // A count that can't be read must not pass for Synced.
+    const pending = Math.max(workplace.status.pending, 1);
+    workplace.status = data ?? { ...workplace.status, pending };
     onStatus();
   });
   return workplace;

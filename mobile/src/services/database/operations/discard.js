@@ -23,6 +23,20 @@ async function undo(tx, item) {
   }
 }
 
+/** What waited for the item would wait for ever. Refused, it can be discarded too. */
+async function refuseFollowers(tx, { entityId }) {
+  const followers = await tx.list(
+    "outbox",
+    "WHERE state = 'queued' AND data ->> 'isWaiting' AND instr(data, ?)",
+    [entityId],
+  );
+  const lastError = "It needs a change that was discarded.";
+  await tx.put(
+    "outbox",
+    followers.map((item) => ({ ...item, state: "rejected", lastError })),
+  );
+}
+
 /** Gives up a change or a photo that the server refused, and nothing that it may yet take. */
 export async function discardRefused(tx, { id }) {
   const upload = await tx.get("uploads", id);
@@ -32,6 +46,7 @@ export async function discardRefused(tx, { id }) {
   if (item?.state !== "rejected") return;
   await tx.remove("outbox", "WHERE id = ?", [id]);
   await undo(tx, item);
+  await refuseFollowers(tx, item);
   // The change still shows in rows that the server has no reason to send again.
   await requestWholeDownload(tx);
 }

@@ -122,9 +122,10 @@ async function drain(world) {
 /**
  * `urls` are server processes over one database, with the stand-in provider.
  * `takeBackup()` gives `{restore()}`; without it there are no restores.
+ * If nobody disturbs the servers (`isSteady`), a 5xx of theirs fails the seed.
  * Answers `{trace, faults, acknowledged, lost, problems}`.
  */
-export async function simulate(seed, { urls, takeBackup }) {
+export async function simulate(seed, { urls, takeBackup, isSteady }) {
   const outcome = { trace: [], faults: {}, lost: [], problems: [] };
   function note(words, { isFault } = {}) {
     outcome.trace.push(isFault ? `  ! ${words}` : words);
@@ -146,6 +147,7 @@ export async function simulate(seed, { urls, takeBackup }) {
     outcome.lost = server.lost;
     outcome.problems = server.problems;
     await checkPhones(world, server.jobs);
+    if (isSteady) assert.deepEqual(world.crashes, [], "The server failed");
   } catch (error) {
     outcome.problems.push(error.stack);
   } finally {

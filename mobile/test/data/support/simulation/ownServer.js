@@ -7,6 +7,7 @@ export async function startOwnServer() {
   const blank = await takeBackup(server.db);
   return {
     urls: [server.url],
+    isSteady: true,
     takeBackup: () => takeBackup(server.db),
     async empty() {
       server.faults.forgetRequests();

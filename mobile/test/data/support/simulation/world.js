@@ -32,12 +32,14 @@ export async function createWorld(seed, { urls, note }) {
   const dice = createDice(seed);
   const ledger = createLedger();
   const opened = [];
+  const crashes = [];
   let time = Date.now();
   let words = 0;
 
   function onServed({ phone, path, ...request }, reply) {
     const [route] = path.match(/^\/(photos|[/a-z]+)/);
     note(`  phone ${opened.indexOf(phone)} ${route}: ${reply.status}`);
+    if (reply.status >= 500) crashes.push(route);
     if (reply.status !== 200) return;
     if (path.startsWith("/sync/pull")) phone.mayOweWork = false;
     if (!path.startsWith("/sync/push")) return;
@@ -97,6 +99,7 @@ export async function createWorld(seed, { urls, note }) {
   const world = {
     url: urls[0],
     company,
+    crashes,
     dice,
     ledger,
     network,
