@@ -97,7 +97,9 @@ async function drain(world) {
   for (let round = 0; round < CALM_ROUNDS; round++) {
     const writes = network.writes;
     for (const phone of phones) {
-      if (needsSignIn(phone)) await world.signInOn(phone);
+      const missedJoin =
+        phone.state.status === "unjoined" && !world.isDrifterRemoved;
+      if (needsSignIn(phone) || missedJoin) await world.signInOn(phone);
       else if (phone.status.failed > 0) await phone.retry();
       else await phone.timers.fireNext(phone.idle);
       await phone.idle();
