@@ -4,7 +4,7 @@ import { pull, saveTemplate } from "../server/test/support/work.js";
 import { startApp, startCompany } from "./support/app.js";
 import { checklistOn } from "./support/checklist.js";
 import {
-  officeOn,
+  plannerOn,
   openPhoneAtServerTime,
   untilSynced,
 } from "./support/planning.js";
@@ -55,7 +55,7 @@ test("a company's week loses nothing, and nothing is entered twice", async (t) =
   const { owner, dispatcher, worker } = await startCompany(app.server);
   await saveTemplate(owner, POOL_CHECK);
   const desk = await openPhoneAtServerTime(app, dispatcher, ON_UTC);
-  const office = officeOn(desk);
+  const office = plannerOn(desk);
 
   async function leaveBoard() {
     await desk.tap("Go back");

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { addAddresses } from "../server/services/geocoding/addAddresses.js";
 import { addSite, pull, scheduleJob } from "../server/test/support/work.js";
 import { startApp, startCompany } from "./support/app.js";
-import { officeOn, untilSynced } from "./support/planning.js";
+import { plannerOn, untilSynced } from "./support/planning.js";
 
 const HERON_WAY = {
   number: "12",
@@ -28,7 +28,7 @@ test("a pin is looked up or set by hand, and never outlives its address unasked"
     permissions: ["geolocation"],
     geolocation: { latitude: 33.3, longitude: -112.3, accuracy: 8 },
   });
-  const office = officeOn(phone);
+  const office = plannerOn(phone);
   const address = phone.field("Address");
 
   await office.open("Customers and sites");
@@ -95,7 +95,7 @@ test("a customer is found by any detail, and is deleted with its scheduled jobs"
   });
   await addSite(owner, { name: "Ben Cole", phone: "(480) 555-0101" });
   const phone = await openPhone(owner);
-  const office = officeOn(phone);
+  const office = plannerOn(phone);
 
   await office.open("Customers and sites");
   for (const [text, found, other] of [

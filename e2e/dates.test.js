@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { pull, scheduleJob } from "../server/test/support/work.js";
 import { startApp, startCompany } from "./support/app.js";
 import {
-  officeOn,
+  plannerOn,
   openPhoneAtServerTime,
   untilSynced,
 } from "./support/planning.js";
@@ -23,7 +23,7 @@ test("at 17:30 on 10 March in Los Angeles, Next job and the date picker both mea
   const phone = await openPhoneAtServerTime(app, owner, {
     timezoneId: "America/Los_Angeles",
   });
-  const office = officeOn(phone);
+  const office = plannerOn(phone);
   await phone.see("Tenth");
 
   await office.open("Day board");

@@ -3,13 +3,13 @@ import { test } from "node:test";
 import { pull, today } from "../server/test/support/work.js";
 import { startApp } from "./support/app.js";
 import { checklistOn } from "./support/checklist.js";
-import { officeOn } from "./support/planning.js";
+import { plannerOn } from "./support/planning.js";
 
 test("an owner gets from sign-in to a real checklist on a real job, typing three things", async (t) => {
   const { server, openPhone } = await startApp(t);
   const owner = await server.signIn("Fay Founder");
   const phone = await openPhone(owner);
-  const office = officeOn(phone);
+  const office = plannerOn(phone);
 
   await phone.tap("Start a company");
   await phone.field("Company name").fill("Fay's Pools");

@@ -1,5 +1,5 @@
 /** Works the Office's planning screens by tapping. */
-export function officeOn(phone) {
+export function plannerOn(phone) {
   const byRole = (role, name) =>
     phone.page.getByRole(role, { name, exact: typeof name === "string" });
 

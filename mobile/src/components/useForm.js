@@ -35,13 +35,15 @@ export default function useForm(schema, stored) {
     typed: bind("onChangeText"),
     /** The props of any other field. */
     picked: bind("onChange"),
-    /** The cleaned values, or null once the errors are showing. */
-    check() {
+    /** A handler that gives `action` the cleaned values, or else shows the errors. */
+    whenValid: (action) => () => {
       setChecked(true);
-      if (error) return null;
-      return Object.fromEntries(
-        Object.entries(data).map(([name, value]) => [name, blankAsNull(value)]),
-      );
+      if (error) return;
+      const cleaned = Object.entries(data).map(([name, value]) => [
+        name,
+        blankAsNull(value),
+      ]);
+      action(Object.fromEntries(cleaned));
     },
   };
 }

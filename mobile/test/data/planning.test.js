@@ -15,8 +15,10 @@ import {
 import {
   dayRoute,
   deleteJob,
+  deleteSite,
   saveJob,
   saveSite,
+  searchCustomers,
 } from "../../src/services/database/index.js";
 import { deleteCustomerWithJobs } from "../../src/services/database/operations/customers.js";
 import {
@@ -188,6 +190,26 @@ test("a new address drops even a pin that this phone has not seen", async (t) =>
   await phone.sync();
   const [site] = (await pull(crew.dispatcher)).sites;
   assert.deepEqual([site.address, site.lat ?? null], ["9 Elm St", null]);
+});
+
+test("search follows a site that is changed, handed on or deleted", async (t) => {
+  const crew = await startCrew(t);
+  const { id } = await addSite(crew.owner, {
+    name: "Ada",
+    address: "4 Oak Ln",
+  });
+  const { customerId } = await addSite(crew.owner, { name: "Ben" });
+  const phone = await crew.phoneOf(crew.owner);
+  const found = async (text) =>
+    (await phone.read(searchCustomers, { text })).map(({ name }) => name);
+
+  assert.deepEqual(await found("oak ada"), ["Ada"]);
+  await phone.run(saveSite, { id, address: "9 Elm St" });
+  assert.deepEqual([await found("oak"), await found("elm")], [[], ["Ada"]]);
+  await phone.run(saveSite, { id, customerId });
+  assert.deepEqual(await found("elm"), ["Ben"]);
+  await phone.run(deleteSite, { id });
+  assert.deepEqual([await found("elm"), await found("heron")], [[], ["Ben"]]);
 });
 
 test("deleting a customer takes its scheduled jobs and keeps the finished", async (t) => {

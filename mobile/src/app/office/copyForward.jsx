@@ -54,7 +54,9 @@ export default function CopyForwardScreen({ route }) {
       />
       <DateField
         label={span === "day" ? "To" : "To the week of"}
-        hint={inWords(dayAfter(from, days), dayAfter(to, days))}
+        hint={
+          problem ? null : inWords(dayAfter(from, days), dayAfter(to, days))
+        }
         error={problem}
         value={target}
         onChange={setTarget}

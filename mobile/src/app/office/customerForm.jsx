@@ -29,9 +29,7 @@ function NewCustomer({ navigation, after = "back" }) {
     changed: form.changed || sitePin.setByHand,
   });
 
-  function save() {
-    const values = form.check();
-    if (!values) return;
+  const save = form.whenValid((values) => {
     const { address, accessNotes, ...customer } = values;
     const site = { address, accessNotes, ...pinFields(sitePin) };
     finish(
@@ -39,7 +37,7 @@ function NewCustomer({ navigation, after = "back" }) {
       "Customer saved",
       (saved) => AFTER[after](navigation, saved),
     );
-  }
+  });
 
   return (
     <FormScreen
@@ -59,14 +57,12 @@ function EditCustomer({ customer }) {
   const form = useForm(customerSchema, customer);
   const { frame, finish } = useEditing(form);
 
-  function save() {
-    const values = form.check();
-    if (!values) return;
+  const save = form.whenValid((values) => {
     finish(
       () => saveCustomer({ ...values, id: customer.id }),
       "Customer saved",
     );
-  }
+  });
 
   return (
     <FormScreen

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { planningDayProblem, windowAround } from "@rules";
+import { windowAround } from "@rules";
 import Button from "@/components/Button";
 import BoardList from "@/components/dayBoard/BoardList";
 import DaySwitcher from "@/components/dayBoard/DaySwitcher";
@@ -12,8 +12,7 @@ import { useDayBoard } from "@/stores/planning";
 import { useToday } from "@/stores/today";
 import { relativeDay, shortDay } from "@/utils/dates";
 
-function OutOfReach({ today, onToday }) {
-  const { from, to } = windowAround(today, true);
+function OutOfReach({ from, to, onToday }) {
   return (
     <EmptyState
       icon={CalendarDays}
@@ -31,7 +30,8 @@ export default function DayBoardScreen({ navigation }) {
   const [chosen, setChosen] = useState(null);
   const date = chosen ?? today;
   const query = useDayBoard(date, today);
-  const inReach = !planningDayProblem(date, today);
+  const reach = windowAround(today, true);
+  const inReach = date >= reach.from && date <= reach.to;
   const header = {
     title: "Day board",
     subtitle: relativeDay(date),
@@ -63,7 +63,7 @@ export default function DayBoardScreen({ navigation }) {
     <Screen
       {...header}
       scroll={false}
-      pinned={<DaySwitcher date={date} onChange={setChosen} />}
+      pinned={<DaySwitcher {...reach} date={date} onChange={setChosen} />}
       footer={inReach && pills}
     >
       {inReach ? (
@@ -77,7 +77,7 @@ export default function DayBoardScreen({ navigation }) {
           }
         />
       ) : (
-        <OutOfReach today={today} onToday={() => setChosen(null)} />
+        <OutOfReach {...reach} onToday={() => setChosen(null)} />
       )}
     </Screen>
   );

@@ -65,14 +65,12 @@ function JobForm({ navigation, choices, date }) {
     changed: form.changed || siteChanged,
   });
 
-  function save() {
-    const values = form.check();
-    if (!values) return;
+  const save = form.whenValid((values) => {
     finish(
       () => scheduleJob({ ...values, id: job?.id, place: form.values.place }),
       job ? "Job saved" : `Scheduled: ${relativeDay(values.date)}`,
     );
-  }
+  });
 
   return (
     <FormScreen

@@ -31,14 +31,12 @@ function MoveForm({ stops, workers }) {
     .map(({ id }) => id)
     .filter((id) => form.values.ids.includes(id));
 
-  function move() {
-    const values = form.check();
-    if (!values) return;
+  const move = form.whenValid((values) => {
     finish(
       () => moveJobs({ ...values, ids }),
       (moved) => `Moved ${counted(moved, "stop")}`,
     );
-  }
+  });
 
   return (
     <FormScreen

@@ -25,14 +25,12 @@ function SiteForm({ site }) {
     changed: form.changed || sitePin.setByHand,
   });
 
-  function save() {
-    const values = form.check();
-    if (!values) return;
+  const save = form.whenValid((values) => {
     finish(
       () => saveSite({ ...values, ...pinFields(sitePin), id }),
       "Site saved",
     );
-  }
+  });
 
   return (
     <FormScreen

@@ -4,12 +4,14 @@ import DateField from "../DateField";
 import IconButton from "../IconButton";
 import { ChevronLeft, ChevronRight } from "../icons";
 
-export default function DaySwitcher({ date, onChange }) {
+/** The arrows stop at the days `from` and `to`. */
+export default function DaySwitcher({ date, from, to, onChange }) {
   return (
     <View className="flex-row items-center gap-2 px-4 py-2">
       <IconButton
         icon={ChevronLeft}
         label="Previous day"
+        disabled={date <= from}
         onPress={() => onChange(dayAfter(date, -1))}
       />
       <DateField
@@ -22,6 +24,7 @@ export default function DaySwitcher({ date, onChange }) {
       <IconButton
         icon={ChevronRight}
         label="Next day"
+        disabled={date >= to}
         onPress={() => onChange(dayAfter(date, 1))}
       />
     </View>

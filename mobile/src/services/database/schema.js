@@ -73,14 +73,32 @@ const jsonTable = (name, columns = [], indexes = []) => [
 
 const words = (text) => text.split(" ");
 
+// Each customer carries its sites' addresses, so a search is one pass over one index.
+const ADDRESS_TRIGGERS = [
+  ["INSERT ON customers", "new.id"],
+  ["INSERT ON sites", "new.customerId"],
+  ["UPDATE ON sites", "new.customerId, old.customerId"],
+  ["DELETE ON sites", "old.customerId"],
+].map(
+  ([event, ids], n) => `CREATE TRIGGER addresses_${n} AFTER ${event} BEGIN
+    UPDATE customers SET addresses = (
+      SELECT group_concat(sites.search, ' ') FROM sites
+      WHERE customerId = customers.id AND NOT sites.hidden)
+    WHERE id IN (${ids});
+  END`,
+);
+
 /** Append only: a database's user_version counts the migrations it has had. */
 export const MIGRATIONS = [
   [
-    ...jsonTable("customers", words("hidden search"), ["hidden, search"]),
+    ...jsonTable("customers", words("hidden search addresses"), [
+      "hidden, search, addresses",
+    ]),
     ...jsonTable("sites", words("customerId hidden search"), [
       "customerId",
-      "hidden, search, customerId",
+      "hidden",
     ]),
+    ...ADDRESS_TRIGGERS,
     ...jsonTable("siteParts", ["siteId"], ["siteId"]),
     ...jsonTable("siteMemories"),
     ...jsonTable("templates", words("templateId version"), [

@@ -24,8 +24,7 @@ export async function searchCustomers(tx, { text = "", limit = 100 } = {}) {
     .split(/\s+/)
     .filter(Boolean)
     .slice(0, MOST_SEARCH_WORDS);
-  const hasWord = `AND (instr(search, ?) OR id IN
-    (SELECT customerId FROM sites WHERE hidden = 0 AND instr(search, ?)))`;
+  const hasWord = "AND (instr(search, ?) OR instr(addresses, ?)) ";
   const customers = await tx.list(
     "customers",
     `WHERE hidden = 0 ${hasWord.repeat(words.length)} ORDER BY search LIMIT ?`,
