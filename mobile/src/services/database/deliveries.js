@@ -66,8 +66,9 @@ async function outdatePassedEdits(tx, edits) {
 }
 
 // Such an item may change nothing, and then the server won't send its row again.
-const leavesRowStale = (item, { repeated, acceptedAt }) =>
-  acceptedAt && item.coversDownload && (repeated || item.acceptedAt);
+const leavesRowStale = (item, { code, repeated, acceptedAt }) =>
+  code === "member_removed" ||
+  (acceptedAt && item.coversDownload && (repeated || item.acceptedAt));
 
 /** An item that a newer edit replaced on the way is no longer there to settle. */
 export async function settleItems(tx, verdicts) {

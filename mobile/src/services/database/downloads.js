@@ -126,7 +126,6 @@ async function neededByOwnWork(tx, unconfirmed) {
   const unsent = await unsentItems(tx);
   const ofEntity = (name) => unsent.filter(({ entity }) => entity === name);
   return new Set([
-    ...unseenSiteIds,
     ...[...visits, ...jobs].map((row) => row.templateVersionId),
     ...[...visits, ...others].map(({ id }) => id),
     ...ofEntity("template").map(({ payload }) => payload.versionId),

@@ -65,10 +65,10 @@ async function dropOldHistory(tx, now) {
 }
 
 /**
- * For the end of a download, when the phone knows all that is in view. `today`
- * is the server's, which it names when the phone's clock is wrong.
+ * For the end of a download, when the phone knows all that is in view. `now` is
+ * a time that the server has agreed with, as the phone's clock may be years out.
  */
-export async function tidyUp(tx, { today }) {
+export async function tidyUp(tx, { now }) {
   await dropWithdrawnJobs(tx);
   await dropUnusedRecords(tx);
   await tx.remove(
@@ -76,7 +76,7 @@ export async function tidyUp(tx, { today }) {
     `WHERE visitId IS NOT NULL AND NOT EXISTS
        (SELECT 1 FROM visits WHERE id = drafts.visitId AND status = 'started')`,
   );
-  await dropOldHistory(tx, today ? `${today}T00:00:00.000Z` : tx.now());
+  await dropOldHistory(tx, now);
 }
 
 /** Leaves only the unsent work of someone who is no longer a member. */

@@ -20,19 +20,21 @@ export async function pullChanges(link) {
       since: await pullCursor(tx),
       seen: await seenStamps(tx),
     }));
+    const askedAt = now();
     const page = await withHistory(link, seen, (params) =>
       client.get("/sync/pull", {
-        params: { ...params, since, today: localDay(now()) },
+        params: { ...params, since, today: localDay(askedAt) },
         timeout: TIMEOUT_MS,
         signal,
       }),
     );
     if (typeof page?.cursor !== "string") throw unreachable();
     if (!(await admitPage(page))) return;
+    const agreedAt = page.today ? new Date(page.today) : askedAt;
     await db.write(async (tx) => {
       await storePage(tx, page);
       await noteStamp(tx, "pull", page.stamp);
-      if (!page.more) await tidyUp(tx, page);
+      if (!page.more) await tidyUp(tx, { now: agreedAt.toISOString() });
     });
     if (!page.more) return;
   }

@@ -41,6 +41,7 @@ export function createSession({ onSession, onSync, ...device }) {
   let account = SIGNED_OUT;
   let client = null;
   let workplaces = null;
+  let arrivals = 0;
 
   const inTurn = (change) => changes.runExclusive(change);
 
@@ -102,15 +103,18 @@ export function createSession({ onSession, onSync, ...device }) {
     return inTurn(() => asked && asked === client && adopt(change()));
   }
 
+  function arrive(reply) {
+    arrivals++;
+    return moveTo(account, reply);
+  }
+
   async function refreshAccount() {
-    const [asked, before] = [client, account];
+    const [asked, before] = [client, arrivals];
     const reply = await asked.get("/me");
     if (asked !== client || !reply?.user) return;
-    // A join that finished meanwhile is newer than this reply.
+    // A join or a sign-in that finished meanwhile is newer than this reply.
     await update(() =>
-      account.workspace?.id === before.workspace?.id
-        ? moveTo(account, reply)
-        : account,
+      arrivals === before ? moveTo(account, reply) : account,
     );
   }
 
@@ -159,7 +163,7 @@ export function createSession({ onSession, onSync, ...device }) {
       connect(tokens);
     }
     await saved.writeTokens(reply.user.id, tokens);
-    await adopt(moveTo(account, reply));
+    await adopt(arrive(reply));
   }
 
   async function signOut() {
@@ -180,7 +184,7 @@ export function createSession({ onSession, onSync, ...device }) {
   return {
     restore: () => inTurn(() => restore().catch(showFailure)),
     signedIn: (reply) => inTurn(() => signedIn(reply)),
-    joined: (reply) => update(() => moveTo(account, reply)),
+    joined: (reply) => update(() => arrive(reply)),
     refreshAccount,
     signOut: () => inTurn(() => signOut().catch(showFailure)),
     api: () => client ?? withVerbs(send),
