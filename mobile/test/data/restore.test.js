@@ -157,7 +157,7 @@ test("work waits for the reassignment and the reopen that it followed", async (t
 });
 
 test("rows that only the lost database had leave a phone that is mid-visit", async (t) => {
-  const { job, phone, desks, restore } = await backedUp(t);
+  const { faults, job, phone, desks, restore } = await backedUp(t);
   const [desk] = desks;
   await begin(desk, job);
   await work(phone, job);
@@ -165,10 +165,43 @@ test("rows that only the lost database had leave a phone that is mid-visit", asy
   await desk.sync();
   assert.equal((await rowsOf(desk, "siteMemories")).length, 1);
   await restore();
+  await desk.run(data.saveSite, { id: job.siteId, accessNotes: "Unsent" });
+  faults.fail("POST /sync/push", 503);
 
   await desk.sync();
   for (const table of ["siteMemories", "results", "photos"]) {
     assert.deepEqual(await rowsOf(desk, table), []);
   }
   assert.equal((await rowsOf(desk, "visits")).length, 1);
+});
+
+test("a clock that jumps during a pull drops no work that a restore needs", async (t) => {
+  const { crew, faults, job, phone, restore } = await backedUp(t);
+  await change(phone, data.skipJob, { jobId: job.id, reason: "Gate locked" });
+  const reply = faults.hold("/sync/pull", { afterCommit: true, times: 1 });
+  const syncing = phone.sync();
+  await reply.arrived;
+  phone.clock.advance({ years: 1 });
+  reply.release();
+  await syncing;
+  await restore();
+
+  await phone.sync();
+  assert.equal((await pull(crew.owner)).jobs[0].status, "skipped");
+});
+
+test("a visit to a job that the backup lacks keeps its site, but not its memory", async (t) => {
+  const { crew, phone, restore } = await backedUp(t);
+  const first = await crew.schedule();
+  const second = await crew.schedule({ site: first.site });
+  await phone.sync();
+  await work(phone, first);
+  const visit = await begin(phone, second);
+  await phone.sync();
+  assert.equal((await rowsOf(phone, "siteMemories")).length, 1);
+  await restore();
+
+  await phone.sync();
+  assert.equal((await phone.read(data.loadVisit, visit)).site.id, first.siteId);
+  assert.deepEqual(await rowsOf(phone, "siteMemories"), []);
 });

@@ -28,7 +28,11 @@ const TABLE_OF = {
 /** These are marked, and stay for as long as work on the phone needs them. */
 const WITHDRAWABLE = ["customers", "sites", "jobs"];
 
-const HAS_UNSENT = `id IN (SELECT entityId FROM outbox WHERE ${UNSENT})`;
+// A memory has its site's id, but a change to the site is none to the memory.
+const hasUnsent = (table) =>
+  table === "siteMemories"
+    ? "false"
+    : `id IN (SELECT entityId FROM outbox WHERE ${UNSENT})`;
 
 // The server learns a visit's basis and flags only when it is completed.
 async function withLocalFields(tx, visits) {
@@ -67,7 +71,9 @@ async function storeRows(tx, lists) {
 async function withdraw(tx, table, ids) {
   if (ids.length === 0) return;
   if (!WITHDRAWABLE.includes(table)) {
-    await tx.remove(table, `WHERE id IN ${LIST} AND NOT ${HAS_UNSENT}`, [ids]);
+    await tx.remove(table, `WHERE id IN ${LIST} AND NOT ${hasUnsent(table)}`, [
+      ids,
+    ]);
     return;
   }
   const rows = [...(await tx.byId(table, ids)).values()];
@@ -81,7 +87,7 @@ async function withdraw(tx, table, ids) {
 async function awaitConfirmation(tx) {
   await tx.remove("unconfirmed");
   for (const table of DOWNLOADED_TABLES) {
-    const wasDownloaded = `NOT ${HAS_UNSENT}${table === "jobs" ? " OR data ->> 'version'" : ""}`;
+    const wasDownloaded = `NOT ${hasUnsent(table)}${table === "jobs" ? " OR data ->> 'version'" : ""}`;
     await tx.sql(
       `INSERT INTO unconfirmed SELECT ?, id FROM ${table} WHERE ${wasDownloaded}`,
       [table],
