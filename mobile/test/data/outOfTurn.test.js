@@ -1,6 +1,7 @@
 // Items that reach the server later than those that were made after them.
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { takeBackup } from "../../../server/test/support/backup.js";
 import { item, pull, pushAll } from "../../../server/test/support/work.js";
 import * as data from "../../src/services/database/index.js";
 import { discardRefused } from "../../src/services/database/operations/discard.js";
@@ -50,6 +51,25 @@ test("a refused edit neither hides nor, on Retry, undoes a later one", async (t)
   const [{ notes, phone }] = (await pull(crew.owner)).customers;
   assert.deepEqual([notes, phone], ["New", "555"]);
   assert.equal((await desk.read(data.listTemplates))[0].name, "New");
+});
+
+test("a new job that a later edit passed is still whole for a restore", async (t) => {
+  const { crew, job, desk, send, refuse } = await deskWithJob(t);
+  const backup = await takeBackup(crew.server.db);
+  crew.faults.dropReply(PUSH, { times: 1 });
+  const { id } = await send(data.saveJob, { ...job, id: undefined });
+  await refuse(() => {});
+  await send(data.saveJob, { id, assigneeId: crew.owner.user.id });
+  await desk.retry();
+  await backup.restore();
+
+  await desk.sync();
+  assertBadge(desk, 0);
+  const { jobs } = await pull(crew.owner);
+  assert.equal(
+    jobs.find((row) => row.id === id).assigneeId,
+    crew.owner.user.id,
+  );
 });
 
 test("a delete or an archive waits for the refused item that makes its row", async (t) => {

@@ -1,5 +1,5 @@
 // What sync reads from the outbox and the uploads, and notes in them.
-import { editedFields, MERGED, withoutEdits } from "../../../../rules/index.js";
+import { editedFields, MERGED } from "../../../../rules/index.js";
 import { requestWholeDownload } from "./downloads.js";
 import { addNotice } from "./notices.js";
 import { UNSENT } from "./outbox.js";
@@ -57,10 +57,10 @@ async function outdatePassedEdits(tx, edits) {
     );
     const justBefore = new Date(Date.parse(edit.acceptedAt) - 1).toISOString();
     for (const item of passed.filter(isEdit)) {
-      const payload = withoutEdits(item, editedFields(edit));
+      // The payload stays whole, as after a restore it may have to make the row.
+      const outdated = [...(item.outdated ?? []), ...editedFields(edit)];
       const acceptedAt = item.acceptedAt ?? justBefore;
-      if (payload) await tx.put("outbox", { ...item, payload, acceptedAt });
-      else await tx.remove("outbox", "WHERE id = ?", [item.id]);
+      await tx.put("outbox", { ...item, outdated, acceptedAt });
     }
   }
 }

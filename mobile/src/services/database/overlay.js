@@ -1,4 +1,5 @@
 // Shows the unsent changes over downloaded rows.
+import { withoutEdits } from "../../../../rules/index.js";
 import { effectsOf } from "./effects.js";
 import { unsentItems } from "./outbox.js";
 
@@ -17,7 +18,9 @@ const differs = (a, b) =>
 export async function withUnsentChanges(tx, lists) {
   const effects = new Map();
   for (const item of await unsentItems(tx)) {
-    for (const { table, id, apply } of effectsOf(item, tx)) {
+    const payload = withoutEdits(item, item.outdated ?? []);
+    if (!payload) continue;
+    for (const { table, id, apply } of effectsOf({ ...item, payload }, tx)) {
       const target = `${table}/${id}`;
       if (!effects.has(target)) effects.set(target, []);
       effects.get(target).push({ item, apply });
