@@ -13,12 +13,18 @@ const CONTENT = {
 };
 const SAMPLE = 24;
 
-/** Short runs from the image data, since a database cuts a photo into pages. */
-const samplesOf = (bytes) =>
-  [0.4, 0.6, 0.8].map((share) => {
-    const start = Math.floor((bytes.length * share) / 3) * 3;
-    return bytes.subarray(start, start + SAMPLE);
-  });
+/**
+ * Short runs from the image data, since a database cuts a photo into pages.
+ * Flat colour gives runs of zeros that any file holds, so these are the most
+ * varied runs, from past the header that all JPEGs share.
+ */
+function samplesOf(bytes) {
+  const runs = [];
+  for (let at = 50 * SAMPLE; at + SAMPLE <= bytes.length; at += SAMPLE) {
+    runs.push(bytes.subarray(at, at + SAMPLE));
+  }
+  return runs.sort((a, b) => new Set(b).size - new Set(a).size).slice(0, 5);
+}
 
 const spellingsOf = (text) =>
   ["utf8", "utf16le"].map((code) => Buffer.from(text, code));
