@@ -1,4 +1,7 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
+import { BackHandler, Platform } from "react-native";
+import Dialog from "../Dialog";
 import { X } from "../icons";
 import CantDoSheet from "./CantDoSheet";
 import Overview from "./Overview";
@@ -29,10 +32,23 @@ export default function Runner({
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const askWhyNot = useCallback(() => setSheet("cantDo"), []);
-  // Unsaved input stays as a draft, so leaving needs no question and never fails.
-  const leave = useCallback(
-    () => actions.settle().finally(() => onLeave()),
-    [actions, onLeave],
+  // Typed input stays as a draft. A photo or a tap that failed to save does not.
+  const wouldLoseWork = Boolean(run.failure?.retry) && !run.drafts[item?.id];
+  const leave = useCallback(async () => {
+    let settled = false;
+    await actions.settle(() => (settled = true));
+    if (settled || !wouldLoseWork) onLeave();
+    else setSheet("unsaved");
+  }, [actions, onLeave, wouldLoseWork]);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "android") return;
+      const back = BackHandler.addEventListener("hardwareBackPress", () => {
+        leave();
+        return true;
+      });
+      return () => back.remove();
+    }, [leave]),
   );
   const total = evaluation.asked.length;
 
@@ -68,6 +84,18 @@ export default function Runner({
       )}
       {sheet === "cantDo" && (
         <CantDoSheet onGive={actions.cantDo} onClose={closeSheet} />
+      )}
+      {sheet === "unsaved" && (
+        <Dialog
+          visible
+          danger
+          title="This step is not saved"
+          message="If you leave now, you will have to answer it again."
+          confirmTitle="Leave anyway"
+          cancelTitle="Stay"
+          onConfirm={onLeave}
+          onCancel={closeSheet}
+        />
       )}
       {doubt && !doubt.error && (
         <TypoQuestion

@@ -118,11 +118,21 @@ export function createRun({ record, progress, storage }) {
     keepProgress();
   }
 
-  const answer = (fields, options) =>
-    commit((item) => writes.saveAnswer(item, fields), {
+  function answer(fields, options) {
+    const { item, drafts } = get();
+    // A pick replaces typed digits even if its write fails, or a retry would save them.
+    if (item.step.type === "reading" && drafts[item.id]) editDraft(null);
+    return commit(() => writes.saveAnswer(item, fields), {
       ...options,
-      value: tappedValue(get().item, fields),
+      value: tappedValue(item, fields),
     });
+  }
+
+  function pressKey(key) {
+    const { item, drafts } = get();
+    if (item?.step.type !== "reading" || item.computed) return;
+    editDraft(draftAfterKey(item, drafts[item.id], key));
+  }
 
   const actions = {
     editDraft,
@@ -143,10 +153,8 @@ export function createRun({ record, progress, storage }) {
       if (await answer({ cantDoReason })) moveTo(onward());
     }),
 
-    pressKey(key) {
-      const { item, drafts } = get();
-      editDraft(draftAfterKey(item, drafts[item.id], key));
-    },
+    // A digit typed while Next is still saving belongs to the step that follows.
+    pressKey: inTurn(pressKey, { anyStep: true }),
     dismissDoubt: () => set({ doubt: null }),
     resolveDoubt: inTurn((value) => {
       const then = get().doubt?.then;
