@@ -1,9 +1,15 @@
 // Readings that are worked out from earlier readings and never stored.
 import { formatAmount, formatNumber, roundTo } from "./numbers.js";
-import { saturationIndex, saturationTerms } from "./saturationIndex.js";
-import { isConcentration, isTemperature, toFahrenheit } from "./units.js";
+import {
+  MUCH_SOLIDS,
+  saturationIndex,
+  saturationTerms,
+} from "./saturationIndex.js";
+import { isConcentration, isPh, isTemperature, toFahrenheit } from "./units.js";
+import { isSaltWater } from "./water.js";
 
 const IN_PPM = { fits: isConcentration, units: "ppm" };
+export const PH = { label: "pH", fits: isPh, units: "pH, or with no unit" };
 
 function difference({ from, subtract }) {
   const [first, second] = [from, subtract].map(
@@ -15,15 +21,17 @@ function difference({ from, subtract }) {
   };
 }
 
-function waterBalance(items) {
-  const { temperature } = items;
+function waterBalance(items, neighbours) {
+  const { temperature, cyanuricAcid, dissolvedSolids } = items;
   const water = {
     ph: items.ph.value,
     temperatureF: toFahrenheit(temperature.value, temperature.step.unit),
     calcium: items.calcium.value,
     alkalinity: items.alkalinity.value,
-    cyanuricAcid: items.cyanuricAcid?.value,
-    dissolvedSolids: items.dissolvedSolids?.value,
+    cyanuricAcid: cyanuricAcid?.value,
+    dissolvedSolids: dissolvedSolids?.value,
+    isSalt:
+      dissolvedSolids?.range?.min > MUCH_SOLIDS || isSaltWater(neighbours()),
   };
   const index = saturationIndex(water);
   if (index === null) {
@@ -36,7 +44,11 @@ function waterBalance(items) {
     })
     .join(" ")
     .replace(/^\+ /, "");
-  return { value: roundTo(index, 2), working };
+  const doubt =
+    cyanuricAcid?.value === null
+      ? `. ${cyanuricAcid.step.label} is missing, so the true index may be lower`
+      : "";
+  return { value: roundTo(index, 2), working: working + doubt };
 }
 
 export const CALCULATIONS = {
@@ -51,7 +63,7 @@ export const CALCULATIONS = {
   saturationIndex: {
     label: "Saturation index",
     inputs: [
-      { name: "ph", label: "pH" },
+      { name: "ph", ...PH },
       {
         name: "temperature",
         label: "Water temperature",
@@ -80,15 +92,15 @@ export function inputGap(item, fallbackLabel) {
 }
 
 /** `{value, working}`, or `{gap}` naming the input that prevents an answer. */
-export function calculate(calculation, itemOf) {
+export function calculate(calculation, { itemOf, neighbours }) {
   const { inputs, compute } = CALCULATIONS[calculation.formula];
   const items = {};
   for (const { name, label, optional } of inputs) {
     const item = itemOf(calculation.inputs[name]);
-    if (optional && item?.value == null) continue;
-    const gap = inputGap(item, label);
+    if (optional && (!item || item.state === "hidden")) continue;
+    const gap = optional && item.value === null ? null : inputGap(item, label);
     if (gap) return { gap };
     items[name] = item;
   }
-  return compute(items);
+  return compute(items, neighbours);
 }

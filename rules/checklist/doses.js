@@ -9,9 +9,9 @@ import {
 import { conditionHolds } from "./conditions.js";
 import { formatAmount, isOutside, roundTo } from "./numbers.js";
 import { FLUID_OUNCES_IN_A_GALLON, fluidOuncesIn } from "./units.js";
+import { isBromineWater, mixingWarning } from "./water.js";
 
-const NEVER_MIX =
-  "Never mix acid and chlorine, and never add them at the same time.";
+const TOP_OF_PH_SCALE = 14;
 
 /** Two significant figures, or whole units: as fine as a jug or scoop measures. */
 function measurable(amount, round = Math.round) {
@@ -45,9 +45,13 @@ function volumeGap(volume) {
 
 function acidGap(ph) {
   if (ph?.state !== "asked") return "Today's pH is missing";
+  if (ph.value > TOP_OF_PH_SCALE) return `${ph.step.label} looks wrong`;
   const tooLow = `pH is below ${LOWEST_PH_FOR_ACID}`;
   return inputGap(ph) ?? (ph.value < LOWEST_PH_FOR_ACID ? tooLow : null);
 }
+
+const chlorineGap = ({ neighbours, memory }) =>
+  isBromineWater(neighbours(), memory()) ? "This water uses bromine" : null;
 
 function suggestion(dose, product, inputs) {
   const chemical = CHEMICALS[dose.chemical];
@@ -89,7 +93,9 @@ function suggestion(dose, product, inputs) {
 }
 
 /** `{suggested}`, `{gap}`, or null when this dose has nothing to say. */
-function consider(dose, step, itemOf) {
+function consider(dose, step, scope) {
+  const { itemOf } = scope;
+  const { isAcid, isChlorine } = CHEMICALS[dose.chemical];
   const inputs = inputItems(dose, itemOf);
   const { reading } = inputs;
   if (reading?.state !== "asked") return null;
@@ -100,8 +106,9 @@ function consider(dose, step, itemOf) {
   if (!callsForDose(dose, reading)) return null;
 
   const gap =
+    (isChlorine ? chlorineGap(scope) : null) ??
     volumeGap(inputs.volume) ??
-    (CHEMICALS[dose.chemical].isAcid ? acidGap(inputs.ph) : null);
+    (isAcid ? acidGap(inputs.ph) : null);
   if (gap) return { gap: `No dose for ${reading.step.label}: ${gap}` };
 
   const product = step.products.find(({ id }) => id === dose.productId);
@@ -118,17 +125,16 @@ function inputsChanged(row, step, itemOf) {
 }
 
 /** What a materials step advises, given the rows recorded so far. */
-export function adviseDoses(step, rows, itemOf) {
+export function adviseDoses(step, rows, scope) {
   const isRecorded = (productId) =>
     rows.some((row) => row.productId === productId);
   const suggestions = [];
   const gaps = [];
   const settledReadings = new Set();
-  const inPlay = step.doses.filter(({ productId }) => isRecorded(productId));
 
   for (const dose of step.doses) {
     if (settledReadings.has(dose.readingStepId)) continue;
-    const outcome = consider(dose, step, itemOf);
+    const outcome = consider(dose, step, scope);
     if (!outcome) continue;
     settledReadings.add(dose.readingStepId);
     if (outcome.gap) {
@@ -136,18 +142,21 @@ export function adviseDoses(step, rows, itemOf) {
     } else {
       const taken = isRecorded(dose.productId);
       suggestions.push({ ...outcome.suggested, taken });
-      inPlay.push(dose);
     }
   }
 
-  const involves = (trait) =>
-    inPlay.some(({ chemical }) => CHEMICALS[chemical][trait]);
+  const inPlay = [...rows, ...suggestions.map(({ row }) => row)].map((row) => {
+    const dose = step.doses.find(
+      ({ productId }) => productId === row.productId,
+    );
+    return { ...CHEMICALS[dose?.chemical], name: row.name };
+  });
   return {
     suggestions,
     gaps,
-    warning: involves("isAcid") && involves("isChlorine") ? NEVER_MIX : null,
+    warning: mixingWarning(inPlay),
     rowsToCheck: rows.flatMap((row, index) =>
-      inputsChanged(row, step, itemOf) ? [index] : [],
+      inputsChanged(row, step, scope.itemOf) ? [index] : [],
     ),
   };
 }

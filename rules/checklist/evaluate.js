@@ -1,8 +1,9 @@
 import { answersStep } from "./answers.js";
 import { conditionHolds } from "./conditions.js";
+import { adviseDoses } from "./doses.js";
 import { flagsOf } from "./flags.js";
 import { hiddenItem, showItem, slotId } from "./items.js";
-import { groupBy, indexMemory } from "./memory.js";
+import { groupBy, indexMemory, latestMemory } from "./memory.js";
 import { partsFields, partsStep } from "./parts.js";
 
 const slotOf = ({ stepId, partId }) => slotId(stepId, partId);
@@ -48,12 +49,18 @@ function indexSlots({ results, photos, memory, history, date }) {
 }
 
 /** One pass is enough, since a step refers only to steps before it. */
-function buildItems(template, parts, slotFor) {
+function buildItems(template, { parts, memory }, slotFor) {
   const itemsById = new Map();
+  const shownByPart = new Map([null, ...parts].map((part) => [part, []]));
   const partsByKind = groupBy(parts, ({ kind }) => kind);
   const kindsOffered = new Set();
   const lookupFrom = (part) => (stepId) =>
     itemsById.get(slotId(stepId, part?.id)) ?? itemsById.get(stepId);
+  const scopeOf = (part) => ({
+    itemOf: lookupFrom(part),
+    neighbours: () =>
+      [...new Set([null, part])].flatMap((owner) => shownByPart.get(owner)),
+  });
 
   function addPartsItem(section, partsOfKind) {
     const item = hiddenItem(partsStep(section), null, section);
@@ -68,12 +75,14 @@ function buildItems(template, parts, slotFor) {
   }
 
   function addStepItems({ section, steps }, part) {
-    const itemOf = lookupFrom(part);
+    const scope = scopeOf(part);
+    const { itemOf } = scope;
     const isSectionShown = conditionHolds(section?.when, itemOf);
     for (const step of steps) {
       const item = hiddenItem(step, part, section);
       if (isSectionShown && conditionHolds(step.when, itemOf)) {
-        showItem(item, slotFor(item), itemOf);
+        showItem(item, slotFor(item), scope);
+        shownByPart.get(part).push(item);
       }
       itemsById.set(item.id, item);
     }
@@ -88,7 +97,18 @@ function buildItems(template, parts, slotFor) {
       addStepItems(run, null);
     }
   }
-  return [...itemsById.values()];
+
+  // Last, since an answer further down can also forbid a dose.
+  const items = [...itemsById.values()];
+  const memoryByPart = groupBy(memory, ({ partId }) => partId ?? null);
+  for (const item of items) {
+    if (item.step.type !== "materials" || item.state !== "asked") continue;
+    item.doses = adviseDoses(item.step, item.value ?? [], {
+      ...scopeOf(item.part),
+      memory: () => latestMemory(memoryByPart.get(item.part?.id ?? null) ?? []),
+    });
+  }
+  return items;
 }
 
 function outsideRecord(items, results, photos) {
@@ -115,8 +135,9 @@ export function evaluateChecklist({
   date,
 }) {
   const memory = basis?.memory ?? [];
+  const parts = basis?.parts ?? [];
   const slotFor = indexSlots({ results, photos, memory, history, date });
-  const items = buildItems(template, basis?.parts ?? [], slotFor);
+  const items = buildItems(template, { parts, memory }, slotFor);
   const asked = items.filter((item) => item.state === "asked");
   const missing = asked.filter((item) => item.step.required && !item.done);
   return {

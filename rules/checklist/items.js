@@ -7,7 +7,6 @@ import {
 } from "./answers.js";
 import { calculate } from "./calculations.js";
 import { conditionHolds } from "./conditions.js";
-import { adviseDoses } from "./doses.js";
 import { standsInFor } from "./memory.js";
 import { isImplausible, isOutside, likelyMeant } from "./numbers.js";
 
@@ -38,8 +37,8 @@ export const hiddenItem = (step, part, section) => ({
   doses: null,
 });
 
-function computedFields(step, itemOf) {
-  const { value, working, gap } = calculate(step.calculation, itemOf);
+function computedFields(step, scope) {
+  const { value, working, gap } = calculate(step.calculation, scope);
   return {
     state: "asked",
     value: value ?? null,
@@ -92,18 +91,15 @@ function readingFields({ step, value }, itemOf) {
 }
 
 /** Fills in a hidden item whose step turns out to be shown. */
-export function showItem(item, slot, itemOf) {
+export function showItem(item, slot, scope) {
   const { step } = item;
   const isReading = step.type === "reading";
   Object.assign(
     item,
     isReading && step.calculation
-      ? computedFields(step, itemOf)
+      ? computedFields(step, scope)
       : answeredFields(step, slot),
   );
   item.previous = slot.previous;
-  if (isReading) Object.assign(item, readingFields(item, itemOf));
-  if (step.type === "materials" && item.state === "asked") {
-    item.doses = adviseDoses(step, item.value ?? [], itemOf);
-  }
+  if (isReading) Object.assign(item, readingFields(item, scope.itemOf));
 }

@@ -1,7 +1,7 @@
 // Refusals about one step's use of another: conditions, calculations and doses.
 // Each function yields messages. `place` is where the reference is made from:
 // {kind, find}, where `find(stepId)` gives {step, kind, isEarlier} or nothing.
-import { CALCULATIONS } from "./calculations.js";
+import { CALCULATIONS, PH } from "./calculations.js";
 import { CHEMICALS, HIGHEST_CHLORINE_TARGET, unitSize } from "./chemicals.js";
 import { CONDITION_OPS } from "./conditions.js";
 import { isOutside } from "./numbers.js";
@@ -75,7 +75,7 @@ export function* calculationProblems(step, place) {
 }
 
 const READING = { label: "Reading", fits: isConcentration, units: "ppm" };
-const VOLUME = { label: "Volume", fits: fluidOuncesIn, units: "gal or L" };
+const VOLUME = { label: "Volume", fits: fluidOuncesIn, units: "gal, L or m³" };
 
 function* doseInput(stepId, input, what, place) {
   const step = yield* readingInput(stepId, input, what, place);
@@ -131,6 +131,6 @@ export function* doseProblems(dose, step, place) {
     yield `${what} needs a highest plausible value on "${volume.label}", to catch a typo`;
   }
   if (chemical.isAcid) {
-    yield* doseInput(dose.phStepId, { label: "pH" }, what, place);
+    yield* doseInput(dose.phStepId, PH, what, place);
   }
 }

@@ -1,6 +1,8 @@
 // The temperature term rises by a tenth at each of these °F.
 const TENTHS_AT_F = [32, 37, 46, 53, 60, 66, 76, 84, 94, 105, 128];
 
+export const MUCH_SOLIDS = 1000;
+
 function temperatureTerm(temperatureF) {
   const above = TENTHS_AT_F.findIndex((point) => point > temperatureF);
   if (above === 0) return 0;
@@ -27,7 +29,7 @@ export function saturationTerms(water) {
     temperature: temperatureTerm(temperatureF),
     calcium: Math.log10(calcium) - 0.4,
     alkalinity: Math.log10(carbonate),
-    solids: water.dissolvedSolids > 1000 ? -12.2 : -12.1,
+    solids: water.isSalt || water.dissolvedSolids > MUCH_SOLIDS ? -12.2 : -12.1,
   };
 }
 

@@ -17,6 +17,7 @@ export const fluidOuncesIn = sizeFinder([
   [/^(us)?gal(lon)?s?$/, FLUID_OUNCES_IN_A_GALLON],
   [/^ml$/, FLUID_OUNCES_IN_A_GALLON / LITRES_IN_A_GALLON / 1000],
   [/^(l|lit(re|er)s?)$/, FLUID_OUNCES_IN_A_GALLON / LITRES_IN_A_GALLON],
+  [/^m[3³]$/, (FLUID_OUNCES_IN_A_GALLON / LITRES_IN_A_GALLON) * 1000],
 ]);
 
 /** How many ounces one of this unit is, or null if it is no weight. */
@@ -36,3 +37,5 @@ export const toFahrenheit = (value, unit) =>
   isCelsius(unit) ? (value * 9) / 5 + 32 : value;
 
 export const isConcentration = (unit) => /^(ppm|mg\/l)$/.test(spelling(unit));
+
+export const isPh = (unit) => /^(ph)?$/.test(spelling(unit));

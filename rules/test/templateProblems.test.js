@@ -152,7 +152,7 @@ test("an unsafe dose is refused", () => {
     [/a product from/, ({ dose }) => (dose.productId = "gone")],
     [/measured in fl oz/, ({ product }) => (product.unit = "oz")],
     [/the strength of/, ({ product }) => (product.strength = null)],
-    [/in gal or L/, ({ volume }) => (volume.unit = "ft")],
+    [/in gal, L or m³/, ({ volume }) => (volume.unit = "ft")],
     [/to catch a typo/, ({ volume }) => (volume.plausibleMax = null)],
     [
       /each part's own "Volume"/,

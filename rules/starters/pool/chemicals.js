@@ -43,7 +43,6 @@ export const chemicalsAdded = materials(
   Object.values(SHELF),
 );
 
-/** Bromine water is never asked for chlorine, so it is never dosed with it. */
 export const chemicalsWithDoses = {
   ...chemicalsAdded,
   help: "Pump running, one product at a time.",
