@@ -140,6 +140,10 @@ test("an edit by drag and buttons outlives a kill, and leaves old jobs alone", a
   await phone.see("Draft kept");
 
   await phone.relaunch({ kill: true });
+  await phone.openTab("Settings");
+  await phone.tap("Sign out");
+  await phone.see("1 checklist draft not saved");
+  await phone.tap("Stay signed in");
   await editor.openList();
   await phone.tap("Continue editing Mowing");
   await phone.tap("Go back");

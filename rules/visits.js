@@ -38,12 +38,13 @@ export const currentBasis = ({ parts, memory }) => ({
 
 /**
  * A visit's record. `basis` is for a visit that has none of its own yet.
- * A late answer is evidence only: a completed record does not change.
+ * A late answer or photo is evidence only: a completed record does not change.
  */
-export const evaluateVisit = ({ visit, results, basis, ...rest }) =>
+export const evaluateVisit = ({ visit, results, photos, basis, ...rest }) =>
   evaluateChecklist({
     ...rest,
     results: results.filter((result) => !result.late),
+    photos: photos.filter((photo) => !photo.late),
     basis: visit.basis ?? basis,
     date: visit.date,
   });

@@ -5,7 +5,6 @@ import {
   describeMaterial,
   slotId,
 } from "../checklist/index.js";
-import { groupBy } from "../checklist/memory.js";
 import { currentBasis, evaluateVisit, finishedAtOf } from "../visits.js";
 
 const isEarlierThan = (visit) => {
@@ -77,20 +76,27 @@ export const recordPhotos = ({ asked }, type) =>
     .filter((item) => hasAnswer(item) && (!type || item.step.type === type))
     .flatMap((item) => item.photos);
 
-/** Answers that were changed after completion, as [{id, title, text, recordedAt}]. */
+/** What was changed after completion, as [{id, step, title, text, photos, recordedAt}]. */
 export function lateAnswers(rows) {
-  const late = groupBy(
-    rows.results.filter((result) => result.late),
-    (result) => slotId(result.stepId, result.partId),
+  const isLate = ({ late }) => late;
+  const lateSlots = new Set(
+    [...rows.results, ...rows.photos]
+      .filter(isLate)
+      .map(({ stepId, partId }) => slotId(stepId, partId)),
   );
-  if (late.size === 0) return [];
-  const results = rows.results.map((result) => ({ ...result, late: false }));
-  return readVisit({ ...rows, results })
-    .asked.filter((item) => late.has(item.id))
+  if (lateSlots.size === 0) return [];
+  const latePhotoIds = new Set(rows.photos.filter(isLate).map(({ id }) => id));
+  const [results, photos] = [rows.results, rows.photos].map((list) =>
+    list.map((row) => ({ ...row, late: false })),
+  );
+  return readVisit({ ...rows, results, photos })
+    .asked.filter((item) => lateSlots.has(item.id))
     .map((item) => ({
       id: item.id,
+      step: item.step,
       title: item.title,
-      text: describeAnswer(item),
+      text: item.step.type === "photo" ? null : describeAnswer(item),
+      photos: item.photos.filter(({ id }) => latePhotoIds.has(id)),
       recordedAt: answeredAt(item),
     }));
 }

@@ -102,6 +102,7 @@ const tables = (db) => [
     .addColumn("jobId", "text", references("jobs.id"))
     .$call(withColumns("text", ["stepId", "takenAt"], required))
     .$call(withColumns("integer", ["width", "height"]))
+    .addColumn("late", "integer", required)
     .$call(withColumns("text", ["partId", "receivedAt", "deletedAt"])),
 
   db.schema

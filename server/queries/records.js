@@ -52,3 +52,37 @@ export const completedRecordsOfSite = (db, { siteId, before, limit }) =>
       .where("status", "=", "completed"),
     { beyond: before, direction: "desc", limit },
   );
+
+/** `needsAttention` as a query, over the jobs that have left the office's phones. */
+const unreviewedVisits = (db, { workspaceId, before }) =>
+  db
+    .selectFrom("visits")
+    .innerJoin("jobs", "jobs.id", "visits.jobId")
+    .where("visits.workspaceId", "=", workspaceId)
+    .where("visits.reviewedAt", "is", null)
+    .where((eb) =>
+      eb.or([
+        eb("visits.status", "=", "skipped"),
+        eb("visits.conflicts", "!=", "[]"),
+        eb("visits.flags", "!=", "[]"),
+      ]),
+    )
+    .where("jobs.date", "<", before)
+    .where("jobs.status", "!=", "started");
+
+export async function countUnreviewed(db, scope) {
+  const { count } = await unreviewedVisits(db, scope)
+    .select((eb) => eb.fn.countAll().as("count"))
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
+export async function newestUnreviewed(db, scope, limit) {
+  const rows = await unreviewedVisits(db, scope)
+    .selectAll("visits")
+    .orderBy("visits.date", "desc")
+    .orderBy("visits.id")
+    .limit(limit)
+    .execute();
+  return decodeRows("visits", rows);
+}

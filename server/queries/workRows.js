@@ -24,7 +24,7 @@ export const WORK_TABLES = {
     booleans: ["isRecord"],
   },
   results: { json: ["answer"], booleans: ["outOfRange", "late"] },
-  photos: {},
+  photos: { booleans: ["late"] },
 };
 
 // Keeps a statement under both engines' limits on parameters.

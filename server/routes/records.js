@@ -2,13 +2,18 @@ import { pipeline } from "node:stream";
 import { stringify } from "csv-stringify";
 import { z } from "zod";
 import {
+  day,
   EXPORT_COLUMNS,
   exportFileName,
   exportRangeSchema,
   LIMITS,
   uuid,
 } from "../../rules/index.js";
-import { exportAnswers, showSiteLog } from "../services/records.js";
+import {
+  exportAnswers,
+  listOlderUnreviewed,
+  showSiteLog,
+} from "../services/records.js";
 
 const config = { access: "office" };
 
@@ -37,6 +42,12 @@ export async function recordRoutes(app) {
     },
     ({ caller, params, query }) =>
       showSiteLog(context, caller, { ...params, ...query }),
+  );
+
+  app.get(
+    "/visits/unreviewed",
+    { config, schema: { querystring: z.object({ today: day }) } },
+    ({ caller, query }) => listOlderUnreviewed(context, caller, query),
   );
 
   app.get(

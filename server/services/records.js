@@ -1,12 +1,24 @@
-// What comes out of finished visits: a site's log, and the export of answers.
+// What comes out of finished visits: a site's log, old visits that await
+// review, and the export of answers.
 import { setImmediate } from "node:timers/promises";
-import { exportRows, LIMITS, logEntry, readVisit } from "../../rules/index.js";
+import {
+  exportRows,
+  LIMITS,
+  logEntry,
+  readVisit,
+  windowAround,
+} from "../../rules/index.js";
 import { groupBy } from "../../rules/checklist/memory.js";
 import { refusal } from "../errors.js";
 import { listMembers } from "../queries/memberships.js";
-import { completedRecordsOfSite, recordsOfDays } from "../queries/records.js";
+import {
+  completedRecordsOfSite,
+  countUnreviewed,
+  newestUnreviewed,
+  recordsOfDays,
+} from "../queries/records.js";
 import { rowsWhere } from "../queries/workRows.js";
-import { photoView, resultView, templateView } from "./views.js";
+import { photoView, resultView, templateView, visitView } from "./views.js";
 
 const VISITS_PER_BATCH = 100;
 
@@ -76,28 +88,59 @@ export async function showSiteLog({ db }, caller, { siteId, before }) {
   };
 }
 
-async function rowsOfBatch(db, visits, workers) {
+/** Gives a lookup from one of the visits to its {address, customer} in words. */
+async function placesOf(db, visits) {
   const siteIds = valuesOf(visits, "siteId");
   const sites = await lookUp(db, "sites", "id", siteIds);
   const customerIds = valuesOf(siteIds.flatMap(sites), "customerId");
   const customers = await lookUp(db, "customers", "id", customerIds);
+  return ({ siteId }) => {
+    const [{ address, customerId }] = sites(siteId);
+    return { address, customer: customers(customerId)[0].name };
+  };
+}
 
-  return (await evaluateAll(db, visits)).flatMap((record) => {
-    const [{ address, customerId }] = sites(record.visit.siteId);
-    return exportRows({
+async function workerNames(db, workspaceId) {
+  const members = await listMembers(db, workspaceId);
+  return new Map(members.map((row) => [row.userId, row.displayName]));
+}
+
+/** `today` is the phone's, since that decides which jobs it holds itself. */
+export async function listOlderUnreviewed({ db }, caller, { today }) {
+  const { workspaceId } = caller.membership;
+  const scope = { workspaceId, before: windowAround(today, true).from };
+  const visits = await newestUnreviewed(db, scope, LIMITS.visitsPerLogPage);
+  const versionIds = valuesOf(visits, "templateVersionId");
+  const versions = await lookUp(db, "templateVersions", "id", versionIds);
+  const placeOf = await placesOf(db, visits);
+  const workers = await workerNames(db, workspaceId);
+  return {
+    count: await countUnreviewed(db, scope),
+    rows: visits.map((visit) => ({
+      visit: { ...visitView(visit), basis: null },
+      customer: { name: placeOf(visit).customer },
+      site: { address: placeOf(visit).address },
+      worker: { displayName: workers.get(visit.userId) ?? null },
+      templateName: versions(visit.templateVersionId)[0].content.name,
+    })),
+  };
+}
+
+async function rowsOfBatch(db, visits, workers) {
+  const placeOf = await placesOf(db, visits);
+  return (await evaluateAll(db, visits)).flatMap((record) =>
+    exportRows({
       ...record,
-      address,
-      customer: customers(customerId)[0].name,
+      ...placeOf(record.visit),
       worker: workers.get(record.visit.userId),
-    });
-  });
+    }),
+  );
 }
 
 /** Holds one batch at a time, and no connection between batches. */
 export async function* exportAnswers({ db }, caller, { from, to }) {
   const { workspaceId } = caller.membership;
-  const members = await listMembers(db, workspaceId);
-  const workers = new Map(members.map((row) => [row.userId, row.displayName]));
+  const workers = await workerNames(db, workspaceId);
   const range = { workspaceId, from, to, limit: VISITS_PER_BATCH };
 
   let visits = await recordsOfDays(db, range);

@@ -109,5 +109,6 @@ export const photoView = (row) => ({
   width: row.width,
   height: row.height,
   takenAt: row.takenAt,
+  late: row.late,
   remoteUrl: row.receivedAt ? photoUrl(row.id) : null,
 });

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
+import { recordPhotos, reviewOf } from "../../rules/index.js";
 import { companyForEachTest } from "./support/company.js";
 import { ok } from "./support/server.js";
 import {
@@ -8,6 +9,7 @@ import {
   complete,
   item,
   outcomes,
+  photo,
   pull,
   push,
   pushAll,
@@ -67,6 +69,51 @@ describe("work that follows a completion or a review", () => {
     assert.deepEqual(
       entries.map(({ value }) => value),
       [8.1],
+    );
+  });
+
+  test("a picture that arrives after the completion joins the record only if it belongs to the visit", async () => {
+    const { worker, owner } = company;
+    const job = await scheduleJob(company);
+    const before = { takenAt: "2026-03-10T09:00:00.000Z" };
+    const after = { takenAt: new Date(Date.now() + 60_000).toISOString() };
+    const record = [
+      photo(job, "After photo", before),
+      photo(job, "Customer sign-off", before),
+    ];
+    const name = answer(job, "Customer sign-off", { signerName: "Ada" });
+    await pushAll(worker, [...record, name, complete(job)]);
+    const delayed = [before, { takenAt: undefined }].map((fields) =>
+      photo(job, "After photo", fields),
+    );
+    const results = await push(worker, [
+      ...delayed,
+      photo(job, "After photo", after),
+      photo(job, "Customer sign-off", before),
+    ]);
+    await ok(owner.delete(`/members/${worker.user.id}`));
+    await pushAll(worker, [photo(job, "After photo", before)]);
+
+    const { evaluation, late } = reviewOf({
+      lists: await office(),
+      members: [],
+    });
+    assert.deepEqual(
+      new Set(recordPhotos(evaluation).map(({ id }) => id)),
+      new Set([...record, ...delayed].map(({ entityId }) => entityId)),
+    );
+    assert.deepEqual(outcomes(results), [
+      "applied",
+      "applied",
+      "after_completion",
+      "after_completion",
+    ]);
+    assert.deepEqual(
+      late.map(({ title, photos }) => [title, photos.length]),
+      [
+        ["After photo", 2],
+        ["Customer sign-off", 1],
+      ],
     );
   });
 

@@ -1,4 +1,6 @@
-import { useEffect, useMemo, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { create } from "zustand";
 import {
   isJobRecord,
   recordPhotos,
@@ -21,6 +23,7 @@ import { api, run, useLiveQuery } from "./data";
 import { useRemote } from "./remote";
 import { useSession } from "./session";
 import { syncNow, useSync } from "./sync";
+import { useToday } from "./today";
 
 const PAGE = 100;
 
@@ -51,13 +54,45 @@ function useVisits(query, isListed = () => true) {
   return { rows: data?.filter(isListed).sort(latestDayFirst), error, showMore };
 }
 
-export const useVisitsNeedingAttention = () =>
-  useVisits(visitsNeedingAttention);
+/** Ids marked reviewed since launch, which the server may not have heard of yet. */
+const useJustReviewed = create(() => ({}));
+
+/** `{rows, count, error}` of the visits that await review and are too old for the phone. */
+function useOlderVisits() {
+  const path = `/visits/unreviewed?today=${useToday()}`;
+  const { data, error, reload } = useRemote(api.get, path);
+  const isBack = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (isBack.current) reload();
+      isBack.current = true;
+    }, [reload]),
+  );
+  const reviewed = useJustReviewed();
+  if (!data) return { rows: null, count: 0, error };
+  const rows = data.rows.filter(({ visit }) => !reviewed[visit.id]);
+  return { rows, count: data.count - data.rows.length + rows.length };
+}
+
+/** `older` is {unlisted, error}, about those that only the server has. */
+export function useVisitsNeedingAttention() {
+  const held = useVisits(visitsNeedingAttention);
+  const { rows, count, error } = useOlderVisits();
+  const heldIds = new Set(held.rows?.map(({ visit }) => visit.id));
+  const added = rows?.filter(({ visit }) => !heldIds.has(visit.id)) ?? [];
+  const isUndecided = held.rows?.length === 0 && !rows && !error;
+  return {
+    ...held,
+    rows: held.rows && !isUndecided ? [...held.rows, ...added] : undefined,
+    older: { unlisted: count - (rows?.length ?? 0), error },
+  };
+}
 
 export const useFinishedVisits = () =>
   useVisits(finishedVisits, ({ visit, job }) => isJobRecord(visit, job));
 
-export const useAttentionCount = () => useLiveQuery(attentionCount).data ?? 0;
+export const useAttentionCount = () =>
+  (useLiveQuery(attentionCount).data ?? 0) + useOlderVisits().count;
 
 /** From the phone's rows or, for a job older than those, from the server. */
 export function useJobReview({ jobId, visitId }) {
@@ -80,7 +115,10 @@ export function useJobReview({ jobId, visitId }) {
   };
 }
 
-export const setReviewed = (visitId) => run(markReviewed, { visitId });
+export async function setReviewed(visitId) {
+  await run(markReviewed, { visitId });
+  useJustReviewed.setState({ [visitId]: true });
+}
 
 export const reopen = (id) => run(reopenJob, { id });
 

@@ -17,7 +17,7 @@ const ANSWER_FIELDS = Object.keys(answerFields);
 const sameSlot = (a, b) => a.stepId === b.stepId && a.partId === b.partId;
 
 /**
- * Where an item belongs: {job, visit, slot, stored}. A delete may name
+ * Where an item belongs: {job, visit, step, slot, stored}. A delete may name
  * only its row; null if the server has never heard of that row.
  */
 async function placeOf(push, table, { entityId, op, payload }) {
@@ -61,7 +61,7 @@ async function placeOf(push, table, { entityId, op, payload }) {
       ? await withDefaultPart(push, visit, section.repeat)
       : { visit, partId };
   const slot = { id, visitId: visit.id, jobId, stepId, partId: filed.partId };
-  return { job, visit: filed.visit, slot, stored };
+  return { job, visit: filed.visit, step, slot, stored };
 }
 
 async function touchVisit(push, { job, visit }, late) {
@@ -76,15 +76,18 @@ const isAfterCompletion = (visit, at) =>
 
 async function othersInSlot(rows, table, slot) {
   return (await rows.children(table, slot.visitId)).filter(
-    (row) => sameSlot(row, slot) && !row.deletedAt && !row.late,
+    (row) => sameSlot(row, slot) && !row.deletedAt,
   );
 }
+
+const standingInSlot = async (rows, table, slot) =>
+  (await othersInSlot(rows, table, slot)).filter(({ late }) => !late);
 
 /** Whether an answer would change a completed record, whatever time it claims. */
 async function isLate({ rows, sender }, { visit, slot }, recordedAt) {
   if (visit.status !== "completed") return false;
   if (sender.removed && visit.isRecord) return true;
-  const standing = await othersInSlot(rows, "results", slot);
+  const standing = await standingInSlot(rows, "results", slot);
   return (
     standing.length > 0 &&
     (isAfterCompletion(visit, recordedAt) ||
@@ -129,6 +132,15 @@ export async function applyResult(push, item) {
   return touchVisit(push, place, late);
 }
 
+/** A delayed picture joins a completed record. One that alters it does not. */
+async function isLatePhoto({ rows, sender }, { visit, step, slot }, takenAt) {
+  if (visit.status !== "completed") return false;
+  if (sender.removed && visit.isRecord) return true;
+  const { length } = await standingInSlot(rows, "photos", slot);
+  if (step.type === "signature") return length > 0;
+  return length >= (step.minPhotos || 1) && isAfterCompletion(visit, takenAt);
+}
+
 export async function applyPhoto(push, item) {
   const { rows, now } = push;
   const place = await placeOf(push, "photos", item);
@@ -140,7 +152,12 @@ export async function applyPhoto(push, item) {
     if (late) {
       rows.resend("photos", stored);
     } else {
-      rows.put("photos", { takenAt: now, ...(stored ?? slot), deletedAt: now });
+      rows.put("photos", {
+        takenAt: now,
+        late: false,
+        ...(stored ?? slot),
+        deletedAt: now,
+      });
       if (stored?.receivedAt) await deletePhotoBytes(rows.trx, slot.id);
     }
     return touchVisit(push, place, late);
@@ -151,8 +168,8 @@ export async function applyPhoto(push, item) {
   if (taken.length >= LIMITS.photosPerStep) {
     throw invalid(`A step takes at most ${LIMITS.photosPerStep} photos.`);
   }
-  const { width, height, takenAt = now } = item.payload;
-  rows.put("photos", { ...slot, width, height, takenAt });
-  const late = isAfterCompletion(visit, takenAt) && taken.length > 0;
+  const { width, height, takenAt } = item.payload;
+  const late = await isLatePhoto(push, place, takenAt);
+  rows.put("photos", { ...slot, width, height, late, takenAt: takenAt ?? now });
   return touchVisit(push, place, late);
 }

@@ -109,6 +109,10 @@ export const ROUTES = {
     ({ job }) => [`/templates/${job.templateId}`, FIVE_STEPS],
   ],
   "GET /sites/:siteId/log": [OFFICE, ({ job }) => [`/sites/${job.siteId}/log`]],
+  "GET /visits/unreviewed": [
+    ANY_OFFICE,
+    ({ job }) => [`/visits/unreviewed?today=${job.date}`],
+  ],
   "GET /exports/readings.csv": [
     ANY_OFFICE,
     ({ job }) => [`/exports/readings.csv?from=${job.date}&to=${job.date}`],

@@ -16,6 +16,7 @@ import {
 import { setSunMode, usePreferences } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
 import { useSync, useSyncState } from "@/stores/sync";
+import { useUnsavedDrafts } from "@/stores/templateEditor";
 import { ROLE_NAMES } from "@/utils/accountWords";
 
 /** A tab for members, and a screen behind Join for someone with no company. */
@@ -23,6 +24,7 @@ export default function SettingsScreen({ navigation }) {
   const { user, workspace, membership } = useSession();
   const sunMode = usePreferences((state) => state.sunMode);
   const pending = useSync((state) => state.pending);
+  const drafts = useUnsavedDrafts().data?.length ?? 0;
   const syncState = useSyncState();
 
   return (
@@ -53,7 +55,11 @@ export default function SettingsScreen({ navigation }) {
           />
         )}
         <Row icon={Lock} title="Privacy" onPress={openPrivacyPage} />
-        <SignOutRow pending={pending} onSignOut={signOutAndWipe} />
+        <SignOutRow
+          pending={pending}
+          drafts={drafts}
+          onSignOut={signOutAndWipe}
+        />
       </RowGroup>
       <RowGroup>
         {workspace && (

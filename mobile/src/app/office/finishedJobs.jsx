@@ -15,6 +15,7 @@ export default function FinishedJobsScreen({ navigation }) {
   return (
     <Screen title="Finished jobs" onBack={navigation.goBack} scroll={false}>
       <VisitList
+        footnote="Older visits are in each site's log, and in the export."
         {...visits}
         empty={EMPTY}
         onOpen={({ jobId }) => navigation.navigate("JobReview", { jobId })}

@@ -6,6 +6,7 @@ import EmptyState from "@/components/EmptyState";
 import { ChartLine, Check, Clock, FileText } from "@/components/icons";
 import Notice from "@/components/Notice";
 import Answers from "@/components/review/Answers";
+import EnlargedPhoto from "@/components/review/EnlargedPhoto";
 import Evidence from "@/components/review/Evidence";
 import Findings from "@/components/review/Findings";
 import Pending from "@/components/review/Pending";
@@ -25,10 +26,15 @@ function VisitReview({ review, isOnPhone, header, navigation }) {
   const { job, visit, evaluation, worker } = review;
   const [isReporting, setReporting] = useState(false);
   const photos = recordPhotos(evaluation);
-  const images = usePhotoUris(photos);
+  const [enlarged, setEnlarged] = useState(null);
+  const images = usePhotoUris([
+    ...photos,
+    ...review.late.flatMap((change) => change.photos),
+  ]);
   const pictureOf = ({ id }) => pictureState(images[id]);
+  const pictures = { pictureOf, onOpen: setEnlarged };
   const isRecord = isJobRecord(visit, job);
-  const awaitsReview = isOnPhone && needsAttention(visit);
+  const awaitsReview = needsAttention(visit);
 
   function leaveWith(message) {
     toast(message);
@@ -71,9 +77,10 @@ function VisitReview({ review, isOnPhone, header, navigation }) {
       <Findings visit={visit} evaluation={evaluation} onRefresh={syncNow} />
       {!isRecord && <Notice message={standingOf(visit, job)} />}
       <VisitCard {...review} />
-      <Answers {...{ visit, evaluation, worker, pictureOf }} />
+      <Answers {...{ visit, evaluation, worker, pictures }} />
       <Evidence
         {...review}
+        pictures={pictures}
         onOpenVisit={(visitId) =>
           navigation.push("JobReview", { jobId: job.id, visitId })
         }
@@ -82,6 +89,9 @@ function VisitReview({ review, isOnPhone, header, navigation }) {
         <ReopenButton
           onReopen={() => reopen(job.id).then(() => leaveWith("Job reopened"))}
         />
+      )}
+      {enlarged && (
+        <EnlargedPhoto photo={enlarged} onClose={() => setEnlarged(null)} />
       )}
       {isReporting && (
         <ReportSheet

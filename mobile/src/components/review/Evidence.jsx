@@ -3,21 +3,25 @@ import Row from "../Row";
 import RowGroup from "../RowGroup";
 import StatusPill from "../StatusPill";
 import Text from "../Text";
+import ReceivedPhotos from "./ReceivedPhotos";
 import { standingOf, visitStatus } from "./visitStatus";
 
 /** What is kept beside this visit's answers: later changes, and the job's other visits. */
-export default function Evidence({ job, late, others, onOpenVisit }) {
+export default function Evidence({ job, late, others, onOpenVisit, pictures }) {
   return (
     <>
       {late.length > 0 && (
         <RowGroup title="Changed after completion">
-          {late.map(({ id, title, text, recordedAt }) => (
+          {late.map((change) => (
             <Row
-              key={id}
-              title={title}
-              subtitle={`${dayAndTime(recordedAt)} · not in the record`}
+              key={change.id}
+              title={change.title}
+              subtitle={`${dayAndTime(change.recordedAt)} · not in the record`}
             >
-              <Text>{text}</Text>
+              {change.text && <Text>{change.text}</Text>}
+              {change.photos.length > 0 && (
+                <ReceivedPhotos item={change} {...pictures} />
+              )}
             </Row>
           ))}
         </RowGroup>

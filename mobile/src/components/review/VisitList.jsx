@@ -77,10 +77,23 @@ export default function VisitList({
   error,
   showMore,
   empty,
+  footnote,
   onOpen,
 }) {
   if (!rows) return <Pending error={error} />;
-  if (rows.length === 0) return <EmptyState {...empty} />;
+  const foot = footnote && (
+    <Text variant="small" tone="soft" className="p-4 text-center">
+      {footnote}
+    </Text>
+  );
+  if (rows.length === 0) {
+    return (
+      <>
+        <EmptyState {...empty} />
+        {foot}
+      </>
+    );
+  }
   const renderRow = ({ item, index }) => (
     <View>
       {rows[index - 1]?.visit.date !== item.visit.date && (
@@ -104,11 +117,7 @@ export default function VisitList({
       onEndReached={showMore}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 8 }}
-      ListFooterComponent={
-        <Text variant="small" tone="soft" className="py-4 text-center">
-          Older visits are in each site's log, and in the export.
-        </Text>
-      }
+      ListFooterComponent={foot}
     />
   );
 }

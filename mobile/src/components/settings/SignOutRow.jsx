@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { unsentWords } from "@/utils/accountWords";
+import { counted } from "@/utils/counted";
 import AttemptDialog from "../AttemptDialog";
 import { LogOut } from "../icons";
 import Row from "../Row";
@@ -20,14 +21,28 @@ const someUnsent = (count) => ({
   cancelTitle: "Stay signed in",
 });
 
-export default function SignOutRow({ pending, onSignOut }) {
+function questionFor(pending, drafts) {
+  const question = pending > 0 ? someUnsent(pending) : allSent;
+  if (drafts === 0) return question;
+  const unsaved = `${counted(drafts, "checklist draft")} not saved`;
+  return pending > 0
+    ? { ...question, message: `${question.message} You also have ${unsaved}.` }
+    : {
+        ...someUnsent(pending),
+        title: unsaved,
+        message:
+          "Signing out erases drafts. To keep them, save them first under Office, then Checklists.",
+      };
+}
+
+export default function SignOutRow({ pending, drafts, onSignOut }) {
   const [asking, setAsking] = useState(false);
   return (
     <>
       <Row icon={LogOut} title="Sign out" onPress={() => setAsking(true)} />
       {asking && (
         <AttemptDialog
-          {...(pending > 0 ? someUnsent(pending) : allSent)}
+          {...questionFor(pending, drafts)}
           onConfirm={onSignOut}
           onCancel={() => setAsking(false)}
         />

@@ -74,6 +74,15 @@ function photo(item, member) {
   return [{ table: "photos", id: item.entityId, apply }];
 }
 
+// An old visit can be reviewed without being on the phone.
+const review = ({ entityId, payload }) => [
+  {
+    table: "visits",
+    id: entityId,
+    apply: (row) => row && { ...row, ...payload },
+  },
+];
+
 function siteFact({ payload }) {
   function apply(row) {
     const memory = row ?? emptyMemory(payload.siteId);
@@ -95,7 +104,7 @@ const EFFECTS = {
   customer: officeRecord("customers"),
   site: officeRecord("sites"),
   sitePart: officeRecord("siteParts"),
-  visit: officeRecord("visits"),
+  visit: review,
   job,
   stepResult,
   photo,

@@ -1,5 +1,4 @@
 import { record } from "../outbox.js";
-import { getOrRefuse } from "../refusal.js";
 
 /** `fact` is `{siteId, partId?, key, type, unit, value}`. A null value forgets it. */
 export const correctFact = (tx, fact) =>
@@ -10,7 +9,6 @@ export const correctFact = (tx, fact) =>
   });
 
 export async function markReviewed(tx, { visitId, reviewed = true }) {
-  await getOrRefuse(tx, "visits", visitId);
   const payload = { reviewedAt: reviewed ? tx.now() : null };
   await record(tx, { entity: "visit", entityId: visitId, payload });
 }
