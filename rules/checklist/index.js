@@ -1,5 +1,4 @@
-export { answerValue } from "./answers.js";
-export { takesPictures } from "./answers.js";
+export { answerValue, takesPictures } from "./answers.js";
 export { CALCULATIONS } from "./calculations.js";
 export { CHEMICALS } from "./chemicals.js";
 export { CONDITION_OPS } from "./conditions.js";
@@ -17,7 +16,7 @@ export {
   likelyMeant,
   parseReading,
 } from "./numbers.js";
-export { numberedPartNames } from "./parts.js";
+export { nextPartName, numberedPartNames } from "./parts.js";
 export {
   answerFields,
   basisSchema,

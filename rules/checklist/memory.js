@@ -9,10 +9,10 @@ const ALWAYS_REMEMBERED = ["reading", "check", "choice"];
 export const unitOf = (step) => (step.type === "reading" ? step.unit : null);
 
 /** The unit is part of a series' name, so that units are never mixed. */
-const seriesName = ({ partId, key, type, unit }) =>
+export const seriesName = ({ partId, key, type, unit }) =>
   `${partId ?? ""}\n${type}\n${unit ?? ""}\n${key}`;
 
-const seriesFields = (step, part) => ({
+export const seriesFields = (step, part) => ({
   partId: part?.id ?? null,
   key: step.key,
   type: step.type,

@@ -38,3 +38,12 @@ export function numberedPartNames({ section, parts }, count) {
     .filter(isUnusedAmong(parts))
     .slice(0, count);
 }
+
+/** The name that a site's next part of this kind most likely has. */
+export function nextPartName(repeat, siteParts) {
+  const parts = siteParts.filter(({ kind }) => kind === repeat.kind);
+  return (
+    repeat.suggestions.find(isUnusedAmong(parts)) ??
+    numberedPartNames({ section: { repeat }, parts }, 1)[0]
+  );
+}

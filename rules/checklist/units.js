@@ -1,9 +1,9 @@
 // A unit is free text on a step. These are the spellings that calculations understand.
-const spelling = (unit) =>
+export const spelling = (unit) =>
   (unit ?? "").toLowerCase().replace(/[\s.°º]|^deg(rees)?/g, "");
 
-const LITRES_IN_A_GALLON = 3.785411784;
-const GRAMS_IN_AN_OUNCE = 28.349523125;
+export const LITRES_IN_A_GALLON = 3.785411784;
+export const GRAMS_IN_AN_OUNCE = 28.349523125;
 
 const sizeFinder = (sizes) => (unit) =>
   sizes.find(([pattern]) => pattern.test(spelling(unit)))?.[1] ?? null;

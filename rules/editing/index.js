@@ -16,6 +16,7 @@ export {
   saveTheSame,
   typedNumber,
 } from "./draft.js";
+export { inMetric, metricChanges } from "./metric.js";
 export {
   comesFromStarter,
   knownRepeats,

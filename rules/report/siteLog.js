@@ -1,12 +1,16 @@
 // A site's readings over time, and the facts that it remembers.
 import { answersStep } from "../checklist/answers.js";
-import { groupBy, indexMemory } from "../checklist/memory.js";
+import {
+  groupBy,
+  indexMemory,
+  seriesFields,
+  seriesName,
+} from "../checklist/memory.js";
 import {
   formatRange,
   isImplausible,
   parseReading,
   sectionRuns,
-  slotId,
 } from "../checklist/index.js";
 import { cleanText } from "../fields.js";
 
@@ -58,33 +62,44 @@ export function logSeries(entries) {
 }
 
 /**
- * The ask-once answers that a site remembers, as [{id, step, part, title, entry,
- * value}]. `value` is null where the next visit will ask again. Where templates
- * share a fact, the first one's step describes it.
+ * Each ask-once step of a site, as [{id, step, part, title, checklist, series,
+ * entry, value}]. `entry` is null if it was never recorded, and `value` where the
+ * next visit will ask. Where templates share a fact, the first one describes it.
  */
 export function siteFacts({ templates, parts, memory }) {
   const remembered = indexMemory(memory);
   const facts = new Map();
-  for (const { section, steps } of templates.flatMap(sectionRuns)) {
-    const owners = section?.repeat
-      ? parts.filter(({ kind }) => kind === section.repeat.kind)
-      : [null];
-    for (const part of owners) {
-      for (const step of steps.filter(({ ask }) => ask === "once")) {
-        const [entry] = remembered(step, part);
-        if (!entry || facts.has(entry)) continue;
-        facts.set(entry, {
-          id: slotId(step.id, part?.id),
-          step,
-          part,
-          title: part ? `${part.name}: ${step.label}` : step.label,
-          entry,
-          value: answersStep(step, entry.value) ? entry.value : null,
-        });
+  for (const { step, part, checklist } of onceSlots(templates, parts)) {
+    const series = seriesFields(step, part);
+    const id = seriesName(series);
+    if (facts.has(id)) continue;
+    const [entry = null] = remembered(step, part);
+    facts.set(id, {
+      id,
+      step,
+      part,
+      title: part ? `${part.name}: ${step.label}` : step.label,
+      checklist,
+      series,
+      entry,
+      value: entry && answersStep(step, entry.value) ? entry.value : null,
+    });
+  }
+  return [...facts.values()];
+}
+
+function* onceSlots(templates, parts) {
+  for (const template of templates) {
+    for (const { section, steps } of sectionRuns(template)) {
+      const owners = section?.repeat
+        ? parts.filter(({ kind }) => kind === section.repeat.kind)
+        : [null];
+      const once = steps.filter(({ ask }) => ask === "once");
+      for (const part of owners) {
+        yield* once.map((step) => ({ step, part, checklist: template.name }));
       }
     }
   }
-  return [...facts.values()];
 }
 
 /** A visit asks again for an implausible fact, so saving one would correct nothing. */

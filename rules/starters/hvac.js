@@ -32,7 +32,7 @@ const COOLS = whenAny(
 const outdoors = {
   ...airTemperature,
   label: "Outdoor temperature",
-  help: "Below 60 °F the cooling test is left out.",
+  help: "Below 60 °F (15.5 °C) the cooling test is left out.",
   ...COOLS,
 };
 

@@ -46,7 +46,7 @@ export const snowVisit = starter({
     ]),
     section("Work", [
       must("Dry salt left on the truck?", {
-        help: "Below 15 °F it does not melt ice. Use sand or a cold-weather product.",
+        help: "Below 15 °F (−9 °C) it does not melt ice. Use sand or a cold-weather product.",
         ...when(below(pavement, 15)),
       }),
       choice(

@@ -184,7 +184,7 @@ test("every starter gives a report and export rows in plain words", () => {
   }
 });
 
-test("a site's facts are each part's own, listed once", () => {
+test("a site's facts are each part's own, listed once, known or not", () => {
   const template = templateOf(
     forEach("body", "Water", [
       step("reading", "Volume", { ask: "once" }),
@@ -207,6 +207,7 @@ test("a site's facts are each part's own, listed once", () => {
     [
       ["Pool: Volume", 15000],
       ["Spa: Volume", null],
+      ["Pond: Volume", null],
     ],
   );
 });

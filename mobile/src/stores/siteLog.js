@@ -1,6 +1,11 @@
 import { useMemo, useState } from "react";
-import { logSeries, siteFacts } from "@rules";
-import { correctFact, renamePart, retirePart } from "@/services/database";
+import { blankDraft, knownRepeats, logSeries, siteFacts } from "@rules";
+import {
+  addPart,
+  correctFact,
+  renamePart,
+  retirePart,
+} from "@/services/database";
 import { siteLog } from "@/services/database/queries/records";
 import { api, run, useLiveQuery } from "./data";
 import { useRemote } from "./remote";
@@ -33,6 +38,7 @@ export function useSiteLog(siteId) {
     return {
       site: held.site,
       parts,
+      repeats: knownRepeats(blankDraft(), held.templates),
       facts: siteFacts({ templates: held.templates, parts, memory }),
       series: logSeries([
         ...pages.flatMap(({ entries }) => entries),
@@ -43,13 +49,11 @@ export function useSiteLog(siteId) {
   return { log, history, error };
 }
 
-export function saveFact(
-  siteId,
-  { entry: { partId, key, type, unit } },
-  value,
-) {
-  return run(correctFact, { siteId, partId, key, type, unit, value });
-}
+export const saveFact = (siteId, { series }, value) =>
+  run(correctFact, { siteId, ...series, value });
+
+export const savePart = (siteId, { kind }, name) =>
+  run(addPart, { siteId, kind, name });
 
 export const savePartName = (partId, name) => run(renamePart, { partId, name });
 

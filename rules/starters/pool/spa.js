@@ -35,6 +35,11 @@ export const spaService = starter({
         volume,
         sanitiser,
         waterLook,
+        // Before the tests, or the doses would be for water that has gone.
+        must("Drained and refilled?", {
+          help: "Due every 90 days. Drain before you test. If not today, it stays due.",
+          ...every(90),
+        }),
         { ...waterTemperature, picks: [90, 96, 98, 100, 101, 102, 104, 106] },
         ...waterTests.filter((step) => step !== waterTemperature),
       ],
@@ -45,10 +50,6 @@ export const spaService = starter({
       [
         check("Waterline wiped?"),
         choice("Filter", ["Rinsed", "Replaced", problem("Needs replacing")]),
-        must("Drained and refilled?", {
-          help: "Due every 90 days. If not today, it stays due.",
-          ...every(90),
-        }),
         chemicalsWithDoses,
         must("Cover on and locked?"),
       ],

@@ -26,7 +26,7 @@ export const IN_A_SPA = when(is(poolOrSpa, "Spa"));
 export const volume = reading("Volume", {
   key: "pool.volume",
   unit: "gal",
-  help: "Length × width × average depth in feet × 7.5. Doses depend on it, so don't guess.",
+  help: "Length × width × mean depth: feet × 7.5 gives gal, metres × 1,000 gives L. Don't guess.",
   allowCantDo: true,
   ...plausible(100, 100_000),
   ...ONCE,

@@ -52,7 +52,7 @@ export const weeklyVisit = starter({
         {
           unit: "psi",
           max: 7,
-          help: "Clean the filter at 7 to 10 psi above its clean pressure.",
+          help: "Clean the filter at 7 to 10 psi (50 to 70 kPa) above its clean pressure.",
         },
       ),
       check("Backwashed?", when(isNot(filterType, "Cartridge"))),

@@ -13,7 +13,8 @@ import Pending from "@/components/review/Pending";
 import pictureState from "@/components/review/pictureState";
 import ReopenButton from "@/components/review/ReopenButton";
 import ReportSheet from "@/components/review/ReportSheet";
-import VisitCard from "@/components/review/VisitCard";
+import Stamps from "@/components/review/Stamps";
+import VisitHeading from "@/components/review/VisitHeading";
 import { standingOf } from "@/components/review/visitStatus";
 import Screen from "@/components/Screen";
 import { messageOf } from "@/stores/data";
@@ -34,7 +35,6 @@ function VisitReview({ review, isOnPhone, header, navigation }) {
   const pictureOf = ({ id }) => pictureState(images[id]);
   const pictures = { pictureOf, onOpen: setEnlarged };
   const isRecord = isJobRecord(visit, job);
-  const awaitsReview = needsAttention(visit);
 
   function leaveWith(message) {
     toast(message);
@@ -46,11 +46,15 @@ function VisitReview({ review, isOnPhone, header, navigation }) {
       (error) => toast(messageOf(error), "red"),
     );
 
-  const footer = (
-    <>
-      {awaitsReview && (
-        <Button title="Mark reviewed" icon={Check} onPress={markReviewed} />
-      )}
+  const footer = needsAttention(visit) && (
+    <Button title="Mark reviewed" icon={Check} onPress={markReviewed} />
+  );
+
+  return (
+    <Screen {...header} footer={footer}>
+      <VisitHeading {...review} />
+      <Findings visit={visit} evaluation={evaluation} onRefresh={syncNow} />
+      {!isRecord && <Notice message={standingOf(visit, job)} />}
       <View className="flex-row gap-2">
         <Button
           title="Site log"
@@ -69,15 +73,8 @@ function VisitReview({ review, isOnPhone, header, navigation }) {
           />
         )}
       </View>
-    </>
-  );
-
-  return (
-    <Screen {...header} footer={footer}>
-      <Findings visit={visit} evaluation={evaluation} onRefresh={syncNow} />
-      {!isRecord && <Notice message={standingOf(visit, job)} />}
-      <VisitCard {...review} />
       <Answers {...{ visit, evaluation, worker, pictures }} />
+      <Stamps {...review} />
       <Evidence
         {...review}
         pictures={pictures}

@@ -7,6 +7,7 @@ import History from "@/components/siteLog/History";
 import {
   removePart,
   saveFact,
+  savePart,
   savePartName,
   useSiteLog,
 } from "@/stores/siteLog";
@@ -37,6 +38,7 @@ export default function SiteLogScreen({ navigation, route }) {
       {!log && <Pending error={error} />}
       {log && view === "readings" && (
         <History
+          onFacts={() => setView("facts")}
           series={log.series}
           history={history}
           onOpen={({ jobId, visitId }) =>
@@ -48,6 +50,8 @@ export default function SiteLogScreen({ navigation, route }) {
         <Facts
           facts={log.facts}
           parts={log.parts}
+          repeats={log.repeats}
+          onAdd={(repeat, name) => savePart(siteId, repeat, name)}
           onCorrect={(fact, value) => saveFact(siteId, fact, value)}
           onRename={savePartName}
           onRetire={removePart}

@@ -1,12 +1,12 @@
-import { typedNumber } from "@rules";
+import { metricChanges, typedNumber } from "@rules";
 import { counted } from "@/utils/counted";
 import EmptyState from "../EmptyState";
-import { ListChecks, Scale } from "../icons";
+import { Gauge, ListChecks, Scale } from "../icons";
 import Row from "../Row";
 import RowGroup from "../RowGroup";
 import Fault from "./fields/Fault";
 
-export default function OutlineFooter({ field, onRecord }) {
+export default function OutlineFooter({ field, onRecord, onMetric }) {
   if (field.value.rows.length === 0) {
     return (
       <EmptyState
@@ -17,6 +17,7 @@ export default function OutlineFooter({ field, onRecord }) {
     );
   }
   const { value, error } = field.at("keepYears");
+  const usUnits = metricChanges(field.value).map(({ from }) => from);
   const years = typedNumber(value);
   return (
     <RowGroup title="More">
@@ -28,6 +29,14 @@ export default function OutlineFooter({ field, onRecord }) {
       >
         {error && <Fault reason={error} />}
       </Row>
+      {usUnits.length > 0 && (
+        <Row
+          icon={Gauge}
+          title="Convert to metric"
+          subtitle={`Now in ${usUnits.join(", ")}`}
+          onPress={onMetric}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -35,7 +35,7 @@ export default function ReadingFields({ editor, field }) {
         <Notice
           tone="amber"
           title={`The numbers were written in ${unchecked.was}`}
-          message={`Nothing is converted. Check this step's ranges, quick picks and typo guard${elsewhere}. Past readings stay in ${unchecked.was}.`}
+          message={`Nothing is converted. Check this step's ranges, quick picks and typo guard${elsewhere}. Past readings stay in ${unchecked.was}. To go metric, undo this and use Convert to metric, at the end of the checklist.`}
         >
           <Button
             variant="quiet"

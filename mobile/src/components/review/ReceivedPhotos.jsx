@@ -10,8 +10,8 @@ const ABSENCES = {
   failed: { icon: WifiOff, text: "Connect to see it" },
 };
 
-function Tile({ label, picture, isSignature, onOpen }) {
-  const frame = `min-h-24 overflow-hidden rounded-field border-2 border-edge ${isSignature ? "h-32 w-full" : "w-[31%]"}`;
+function Tile({ label, picture, isSignature, size, onOpen }) {
+  const frame = `overflow-hidden rounded-field border-2 border-edge ${size}`;
   if (picture.uri) {
     return (
       <Touchable
@@ -40,9 +40,15 @@ function Tile({ label, picture, isSignature, onOpen }) {
   );
 }
 
+function sizeFor(count, isSignature) {
+  if (isSignature) return "h-32 w-full";
+  return count === 1 ? "h-56 w-full" : "h-36 w-[48%]";
+}
+
 /** `pictureOf(photo)` gives {uri}, or {absence} to say why there is none. */
 export default function ReceivedPhotos({ item, pictureOf, onOpen }) {
   const isSignature = item.step.type === "signature";
+  const size = sizeFor(item.photos.length, isSignature);
   return (
     <View className="flex-row flex-wrap gap-2">
       {item.photos.map((photo, index) => {
@@ -51,7 +57,7 @@ export default function ReceivedPhotos({ item, pictureOf, onOpen }) {
         return (
           <Tile
             key={photo.id}
-            {...{ label, picture, isSignature }}
+            {...{ label, picture, isSignature, size }}
             onOpen={() => onOpen({ ...photo, ...picture, title: item.title })}
           />
         );

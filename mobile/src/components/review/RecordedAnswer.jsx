@@ -20,6 +20,8 @@ const FLAG_NAMES = {
   doseChanged: "Check the dose",
 };
 
+const LONGEST_BESIDE_LABEL = 12;
+
 function sourceOf(item, worker) {
   if (item.state === "remembered") {
     const { visitId, date } = item.remembered;
@@ -53,16 +55,21 @@ export default function RecordedAnswer({ item, worker, ...pictures }) {
     previousOf(item),
     sourceOf(item, worker),
   ].filter(Boolean);
+  const lines = answerLines(item);
+  const isShort =
+    lines.join().length <= LONGEST_BESIDE_LABEL && lines.length === 1;
   const softInk = isFlagged ? "amber" : "soft";
   return (
     <View
       role="group"
       aria-label={item.title}
-      className={`gap-2 px-4 py-3 ${isFlagged ? "bg-amberGround" : "bg-card"}`}
+      className={`gap-1 px-4 py-3 ${isFlagged ? "bg-amberGround" : "bg-card"}`}
     >
-      <View>
-        <Text tone={softInk}>{item.step.label}</Text>
-        {answerLines(item).map((line, index) => (
+      <View className={isShort ? "flex-row items-baseline gap-3" : undefined}>
+        <Text tone={softInk} className={isShort ? "flex-1" : undefined}>
+          {item.step.label}
+        </Text>
+        {lines.map((line, index) => (
           <Text
             key={index}
             variant={

@@ -41,7 +41,9 @@ function FactInput({ step, value, onChange, error }) {
       {...field}
       multiline={isNote}
       maxLength={LIMITS.noteLength}
-      hint={step.unit && `In ${step.unit}`}
+      hint={[step.unit && `In ${step.unit}.`, step.help]
+        .filter(Boolean)
+        .join(" ")}
       // The decimal pad has no minus sign.
       keyboardType={isNote ? "default" : "numbers-and-punctuation"}
       value={value}
@@ -50,7 +52,7 @@ function FactInput({ step, value, onChange, error }) {
   );
 }
 
-/** Corrects one fact. `onSave(null)` forgets it, so that the next visit asks. */
+/** Sets or corrects one fact. `onSave(null)` forgets it, so that the next visit asks. */
 export default function FactSheet({ fact, onSave, onClose }) {
   const { step } = fact;
   const [input, setInput] = useState(

@@ -1,17 +1,22 @@
 import { useState } from "react";
-import { describeValue } from "@rules";
+import { describeValue, nextPartName } from "@rules";
 import { shortDay } from "@/utils/dates";
+import Button from "../Button";
 import EmptyState from "../EmptyState";
 import Icon from "../Icon";
-import { ClipboardList, Pencil } from "../icons";
+import { ClipboardList, Pencil, Plus } from "../icons";
 import Row from "../Row";
 import RowGroup from "../RowGroup";
+import Text from "../Text";
 import FactSheet from "./FactSheet";
 import PartSheet from "./PartSheet";
 
-const pencil = <Icon icon={Pencil} tone="soft" />;
-
-function FactRow({ fact: { step, value, entry }, onPress }) {
+function FactRow({ fact: { step, value, entry, checklist }, onPress }) {
+  const trailing = <Icon icon={entry ? Pencil : Plus} tone="soft" />;
+  if (!entry) {
+    const subtitle = `Not known yet · ${checklist}`;
+    return <Row title={step.label} {...{ subtitle, trailing, onPress }} />;
+  }
   const source = entry.visitId ? "a visit" : "the office";
   const words =
     value === null ? "Asked at the next visit" : describeValue(step, value);
@@ -19,43 +24,50 @@ function FactRow({ fact: { step, value, entry }, onPress }) {
     <Row
       title={`${step.label}${step.label.endsWith("?") ? "" : ":"} ${words}`}
       subtitle={`From ${source}, ${shortDay(entry.date)}`}
-      trailing={pencil}
-      onPress={onPress}
+      {...{ trailing, onPress }}
     />
   );
 }
 
-/** What the site remembers, under the part that it is about. */
-export default function Facts({ facts, parts, onCorrect, onRename, onRetire }) {
+const knownFirst = (a, b) => !a.entry - !b.entry;
+
+/** What the site remembers or could be told, under the part that it is about. */
+export default function Facts({
+  facts,
+  parts,
+  repeats,
+  onCorrect,
+  onAdd,
+  onRename,
+  onRetire,
+}) {
   const [editing, setEditing] = useState({});
   const close = () => setEditing({});
-  const factRows = (partId) =>
-    facts
-      .filter(({ part }) => part?.id === partId)
-      .map((fact) => (
-        <FactRow
-          key={fact.id}
-          fact={fact}
-          onPress={() => setEditing({ fact })}
-        />
-      ));
-  const ofSite = factRows(undefined);
+  const rowsOf = (listed) =>
+    listed.map((fact) => (
+      <FactRow key={fact.id} fact={fact} onPress={() => setEditing({ fact })} />
+    ));
+  const ofSite = facts.filter(({ part }) => !part).sort(knownFirst);
 
-  if (facts.length === 0 && parts.length === 0) {
+  if (facts.length + parts.length + repeats.length === 0) {
     return (
       <EmptyState
         icon={ClipboardList}
-        title="Nothing remembered yet"
-        message="Steps that a checklist asks only once, such as a pool's volume, show here after the first visit."
+        title="Nothing to remember yet"
+        message="Steps that a checklist asks only once, such as a pool's volume, show here."
       />
     );
   }
   return (
     <>
-      {ofSite.length > 0 && <RowGroup title="Whole site">{ofSite}</RowGroup>}
+      {!facts.some(({ entry }) => entry) && (
+        <Text tone="soft">
+          Enter what you know, and the worker is not asked for it.
+        </Text>
+      )}
       {parts.map((part) => (
         <RowGroup key={part.id} title={part.name}>
-          {factRows(part.id)}
+          {rowsOf(facts.filter((fact) => fact.part?.id === part.id))}
           <Row
             title="Rename or retire"
             label={`Rename or retire ${part.name}`}
@@ -63,6 +75,18 @@ export default function Facts({ facts, parts, onCorrect, onRename, onRetire }) {
           />
         </RowGroup>
       ))}
+      {repeats.map((repeat) => (
+        <Button
+          key={repeat.kind}
+          variant="quiet"
+          icon={Plus}
+          title={`Add ${repeat.noun.toLowerCase()}`}
+          onPress={() => setEditing({ repeat })}
+        />
+      ))}
+      {ofSite.length > 0 && (
+        <RowGroup title="Whole site">{rowsOf(ofSite)}</RowGroup>
+      )}
       {editing.fact && (
         <FactSheet
           fact={editing.fact}
@@ -70,10 +94,19 @@ export default function Facts({ facts, parts, onCorrect, onRename, onRetire }) {
           onClose={close}
         />
       )}
+      {editing.repeat && (
+        <PartSheet
+          title={`Add ${editing.repeat.noun.toLowerCase()}`}
+          initialName={nextPartName(editing.repeat, parts)}
+          onSave={(name) => onAdd(editing.repeat, name)}
+          onClose={close}
+        />
+      )}
       {editing.part && (
         <PartSheet
-          part={editing.part}
-          onRename={(name) => onRename(editing.part.id, name)}
+          title={editing.part.name}
+          initialName={editing.part.name}
+          onSave={(name) => onRename(editing.part.id, name)}
           onRetire={() => onRetire(editing.part.id)}
           onClose={close}
         />

@@ -6,7 +6,7 @@ import Notice from "../Notice";
 import Readings from "./Readings";
 
 /** The readings so far, and how much more the server has. */
-export default function History({ series, history, onOpen }) {
+export default function History({ series, history, onOpen, onFacts }) {
   const { isBegun, isLoading, error, showEarlier } = history;
   const shortfall = error && (
     <Notice
@@ -31,7 +31,13 @@ export default function History({ series, history, onOpen }) {
           icon={ChartLine}
           title="No readings to show"
           message="Each completed visit adds its readings here."
-        />
+        >
+          <Button
+            title="Enter what you know"
+            variant="quiet"
+            onPress={onFacts}
+          />
+        </EmptyState>
       )}
       {isBegun && shortfall}
       {isLoading && <Loading message="Loading earlier visits…" />}

@@ -6,8 +6,15 @@ import Sheet from "../Sheet";
 import TextField from "../TextField";
 import useAttempt from "../useAttempt";
 
-export default function PartSheet({ part, onRename, onRetire, onClose }) {
-  const [name, setName] = useState(part.name);
+/** Names a part. One that exists already has `onRetire`. */
+export default function PartSheet({
+  title,
+  initialName,
+  onSave,
+  onRetire,
+  onClose,
+}) {
+  const [name, setName] = useState(initialName);
   const [error, setError] = useState(null);
   const [isRetiring, setRetiring] = useState(false);
   const { attempt, busy, problem } = useAttempt();
@@ -15,22 +22,24 @@ export default function PartSheet({ part, onRename, onRetire, onClose }) {
   function save() {
     const parsed = sitePartSchema.shape.name.safeParse(name);
     setError(parsed.error?.issues[0].message);
-    if (parsed.success) attempt(() => onRename(parsed.data).then(onClose));
+    if (parsed.success) attempt(() => onSave(parsed.data).then(onClose));
   }
 
   return (
     <Sheet
       visible
-      title={part.name}
+      title={title}
       onClose={onClose}
       footer={
         <>
           <Button title="Save" busy={busy} onPress={save} />
-          <Button
-            title="Retire"
-            variant="danger"
-            onPress={() => setRetiring(true)}
-          />
+          {onRetire && (
+            <Button
+              title="Retire"
+              variant="danger"
+              onPress={() => setRetiring(true)}
+            />
+          )}
         </>
       }
     >
@@ -43,7 +52,7 @@ export default function PartSheet({ part, onRename, onRetire, onClose }) {
       />
       {isRetiring && (
         <AttemptDialog
-          title={`Retire ${part.name}?`}
+          title={`Retire ${title}?`}
           message="Visits will no longer ask about it. Its past readings stay in the log."
           confirmTitle="Retire"
           onConfirm={() => onRetire().then(onClose)}

@@ -4,6 +4,7 @@ import {
   contentOfDraft,
   draftOf,
   draftProblems,
+  inMetric,
   rowWithSteps,
   saveTheSame,
 } from "@rules";
@@ -12,6 +13,7 @@ import { View } from "react-native";
 import Button from "@/components/Button";
 import AddRowSheet from "@/components/editor/AddRowSheet";
 import fieldOf from "@/components/editor/fields/fieldOf";
+import MetricDialog from "@/components/editor/MetricDialog";
 import Outline from "@/components/editor/Outline";
 import OutlineFooter from "@/components/editor/OutlineFooter";
 import OutlineHeader from "@/components/editor/OutlineHeader";
@@ -74,6 +76,12 @@ export default function TemplateEditorScreen({ navigation }) {
     editDraft((latest) => addRow(latest, row, afterId));
     if (!sectionId) scrollRef.current.scrollToEnd({ animated: false });
     openRow(row.id, { isNew: true });
+  }
+
+  function convert() {
+    closeSheet();
+    editDraft(inMetric);
+    toast("Converted to metric");
   }
 
   function passes(verb) {
@@ -154,6 +162,7 @@ export default function TemplateEditorScreen({ navigation }) {
       <OutlineFooter
         field={field}
         onRecord={() => setSheet({ record: true })}
+        onMetric={() => setSheet({ metric: true })}
       />
       {sheet?.add && (
         <AddRowSheet
@@ -172,6 +181,9 @@ export default function TemplateEditorScreen({ navigation }) {
       )}
       {sheet?.record && (
         <RecordSheet field={field.at("keepYears")} onClose={closeSheet} />
+      )}
+      {sheet?.metric && (
+        <MetricDialog draft={draft} onConfirm={convert} onCancel={closeSheet} />
       )}
       {discardDialog}
     </Screen>

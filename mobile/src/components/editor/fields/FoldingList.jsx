@@ -3,12 +3,38 @@ import { View } from "react-native";
 import Button from "../../Button";
 import Card from "../../Card";
 import Icon from "../../Icon";
-import { ChevronDown, ChevronUp, Trash } from "../../icons";
+import { ArrowDown, ArrowUp, ChevronDown, ChevronUp, Trash } from "../../icons";
 import Labelled from "../../Labelled";
 import Row from "../../Row";
 import AddButton from "./AddButton";
 import entriesOf from "./entriesOf";
 import Fault from "./Fault";
+
+function MoveButtons({ isFirst, isLast, onMove }) {
+  const look = { variant: "quiet", className: "flex-1" };
+  return (
+    <View className="flex-row gap-2">
+      {!isFirst && (
+        <Button
+          {...look}
+          icon={ArrowUp}
+          title="Up"
+          label="Move up"
+          onPress={() => onMove(-1)}
+        />
+      )}
+      {!isLast && (
+        <Button
+          {...look}
+          icon={ArrowDown}
+          title="Down"
+          label="Move down"
+          onPress={() => onMove(1)}
+        />
+      )}
+    </View>
+  );
+}
 
 /** A list of entries with several fields each, of which one is open at a time. */
 export default function FoldingList({
@@ -38,7 +64,7 @@ export default function FoldingList({
   return (
     <Labelled error={field.error} {...labelling}>
       <View className="gap-2">
-        {shown.map(({ field: entry, number, remove }) => (
+        {shown.map(({ field: entry, number, remove, moveBy }) => (
           <Card flush key={number}>
             <Row
               {...describe(entry.value)}
@@ -55,6 +81,16 @@ export default function FoldingList({
             {open === number && (
               <View className="gap-4 border-t border-divider p-4">
                 {renderEntry(entry)}
+                {entries.length > 1 && (
+                  <MoveButtons
+                    isFirst={number === 1}
+                    isLast={number === entries.length}
+                    onMove={(places) => {
+                      setOpen(number + places);
+                      moveBy(places);
+                    }}
+                  />
+                )}
                 <Button
                   variant="danger"
                   icon={Trash}

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import IconButton from "../../IconButton";
-import { Trash } from "../../icons";
+import { ArrowUp, Trash } from "../../icons";
 import Labelled from "../../Labelled";
 import AddButton from "./AddButton";
 import entriesOf from "./entriesOf";
@@ -27,7 +27,7 @@ export default function LineList({
   return (
     <Labelled error={field.error} {...labelling}>
       <View className="gap-2">
-        {entries.map(({ field: entry, number, remove }) => (
+        {entries.map(({ field: entry, number, remove, moveBy }) => (
           <View key={number} className="flex-row items-start gap-2">
             <Input
               hideLabel
@@ -36,6 +36,13 @@ export default function LineList({
               autoFocus={hasAdded}
               field={part ? entry.at(part) : entry}
             />
+            {number > 1 && (
+              <IconButton
+                icon={ArrowUp}
+                label={`Move ${noun.toLowerCase()} ${number} up`}
+                onPress={() => moveBy(-1)}
+              />
+            )}
             <IconButton
               icon={Trash}
               label={`Delete ${noun.toLowerCase()} ${number}`}

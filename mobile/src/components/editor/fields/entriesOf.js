@@ -1,11 +1,20 @@
-/** The entries of a list field, each with a way to take it out, and a way to add one. */
+/**
+ * The entries of a list field, each with ways to move it and take it out, and a
+ * way to add one. `moveBy` takes -1 or 1.
+ */
 export default function entriesOf(list) {
+  const without = (index) => list.value.filter((_, at) => at !== index);
   return {
     add: (entry) => list.set([...list.value, entry]),
     entries: list.value.map((value, index) => ({
       field: list.at(index),
       number: index + 1,
-      remove: () => list.set(list.value.filter((_, at) => at !== index)),
+      remove: () => list.set(without(index)),
+      moveBy(places) {
+        const moved = without(index);
+        moved.splice(index + places, 0, value);
+        list.set(moved);
+      },
     })),
   };
 }
