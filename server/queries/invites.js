@@ -40,12 +40,28 @@ export const takeInviteUse = (db, code) =>
     .returning("uses")
     .executeTakeFirst();
 
-/** Revokes the workspace's codes, or those that match `code` or `createdBy`. */
-export const revokeInvites = (db, { workspaceId, code, createdBy }) =>
+/** Revokes the workspace's codes, or those that match `code`, `role` or `createdBy`. */
+export const revokeInvites = (db, { workspaceId, code, role, createdBy }) =>
   db
     .updateTable("inviteCodes")
     .set({ revoked: 1 })
-    .where((eb) => eb.and({ workspaceId, code, createdBy }))
+    .where((eb) => eb.and({ workspaceId, code, role, createdBy }))
+    .execute();
+
+export const revokeInviteUsedBy = (db, { workspaceId, userId, role }) =>
+  db
+    .updateTable("inviteCodes")
+    .set({ revoked: 1 })
+    .where("role", "=", role)
+    .whereRef("uses", "<", "maxUses")
+    .where(
+      "code",
+      "in",
+      db
+        .selectFrom("memberships")
+        .select("inviteCode")
+        .where((eb) => eb.and({ workspaceId, userId })),
+    )
     .execute();
 
 /** Counts one more try under `key`, afresh if its last count has expired. */

@@ -1,4 +1,3 @@
-import { refusal } from "../errors.js";
 import { findActiveMembership, listMembers } from "../queries/memberships.js";
 import { updateUser } from "../queries/users.js";
 import { nextRevision } from "../queries/workspaces.js";
@@ -38,9 +37,6 @@ async function stepDown(trx, { userId, workspaceId, choice, now }) {
   if (membership?.role === "owner") {
     const successorId = await chooseSuccessor(trx, workspaceId, choice);
     if (!successorId) return shutDown(trx, { workspaceId, rev, now });
-    if (successorId === userId) {
-      throw refusal("member_unknown", "Name someone else to take over.");
-    }
     await passOwnership(trx, { owner: membership, successorId, rev });
   }
   return dismiss(trx, { workspaceId, userId, rev, now });

@@ -80,7 +80,8 @@ export async function showInvites({ db, now }, { membership }) {
 export const revokeInvite = (context, caller, { code }) =>
   changeWorkspace(context, caller, "office", async (trx, locked) => {
     const invite = await findInvite(trx, readInviteCode(code));
-    if (invite?.workspaceId !== locked.workspaceId) {
+    const isOurs = invite?.workspaceId === locked.workspaceId;
+    if (!isOurs || !mayHandle(locked.role, invite)) {
       throw refusal("not_found", "Your company has no such code.");
     }
     await revokeInvites(trx, {

@@ -1,5 +1,5 @@
 import { refusal } from "../errors.js";
-import { revokeInvites } from "../queries/invites.js";
+import { revokeInvites, revokeInviteUsedBy } from "../queries/invites.js";
 import {
   endMemberships,
   findActiveMembership,
@@ -16,15 +16,24 @@ async function requireMember(trx, { workspaceId, userId }) {
   return membership;
 }
 
+/** Signing up is free, so a code that someone holds lets a second account of theirs in. */
+async function revokeCodesHeldBy(trx, { workspaceId, userId }) {
+  await revokeInvites(trx, { workspaceId, createdBy: userId });
+  await revokeInviteUsedBy(trx, { workspaceId, userId, role: "dispatcher" });
+}
+
 export async function dismiss(trx, { workspaceId, userId, rev, now }) {
   const removedAt = now.toISOString();
   await endMemberships(trx, { workspaceId, userId, removedAt, rev });
-  await revokeInvites(trx, { workspaceId, createdBy: userId });
+  await revokeCodesHeldBy(trx, { workspaceId, userId });
 }
 
-/** The old owner stays on as a dispatcher. */
+/** The old owner stays on as a dispatcher, who may hold no dispatcher's code. */
 export async function passOwnership(trx, { owner, successorId, rev }) {
   const { workspaceId } = owner;
+  if (successorId === owner.userId) {
+    throw refusal("member_unknown", "Name someone else to take over.");
+  }
   const successor = await requireMember(trx, {
     workspaceId,
     userId: successorId,
@@ -32,6 +41,7 @@ export async function passOwnership(trx, { owner, successorId, rev }) {
   await updateMembership(trx, owner.id, { role: "dispatcher", rev });
   await updateMembership(trx, successor.id, { role: "owner", rev });
   await updateWorkspace(trx, workspaceId, { ownerId: successorId });
+  await revokeInvites(trx, { workspaceId, role: "dispatcher" });
 }
 
 export async function showMembers({ db }, { membership }) {
@@ -49,9 +59,8 @@ export const changeRole = (context, caller, { userId, role }) =>
     const member = await requireMember(trx, { workspaceId, userId });
     if (member.role === "owner") throw refusal("owner_must_stay");
     await updateMembership(trx, member.id, { role, rev });
-    if (role === "worker") {
-      await revokeInvites(trx, { workspaceId, createdBy: userId });
-    }
+    if (role === "worker")
+      await revokeCodesHeldBy(trx, { workspaceId, userId });
     return { ...member, role };
   });
 

@@ -97,7 +97,51 @@ for (const [name, change] of Object.entries({
     await assertDead(theirs.code);
     await ok((await newcomer()).post("/workspaces/join", owners));
   });
+
+  test(`a dispatcher who ${name} cannot take a second account in on the code that they came with`, async () => {
+    const { owner } = await startCompany(server);
+    const terms = { role: "dispatcher", maxUses: 2 };
+    const { code } = await ok(owner.post("/invite-codes", terms));
+    const dispatcher = await newcomer();
+    await ok(dispatcher.post("/workspaces/join", { code }));
+
+    await ok(change({ owner, dispatcher }));
+    await assertDead(code);
+  });
 }
+
+test("removing a worker leaves the crew's code open for the rest", async () => {
+  const { owner } = await startCompany(server);
+  const invite = await ok(owner.post("/invite-codes", { maxUses: 2 }));
+  const worker = await newcomer();
+  await ok(worker.post("/workspaces/join", invite));
+  await ok(owner.delete(pathOf(worker)));
+  await ok((await newcomer()).post("/workspaces/join", invite));
+});
+
+test("a hand-over ends the old owner's dispatcher codes, and not their worker codes", async () => {
+  const { owner, worker } = await startCompany(server);
+  const codeFor = (role) => ok(owner.post("/invite-codes", { role }));
+  const [forOffice, forCrew] = [
+    await codeFor("dispatcher"),
+    await codeFor("worker"),
+  ];
+  const handTo = ({ user }) =>
+    owner.post("/workspaces/hand-over", { userId: user.id });
+  await refused(handTo(owner), 404, "member_unknown");
+  await ok(handTo(worker));
+
+  await assertDead(forOffice.code);
+  await ok((await newcomer()).post("/workspaces/join", forCrew));
+});
+
+test("a dispatcher cannot revoke a dispatcher's code, or tell it from none", async () => {
+  const { owner, dispatcher } = await startCompany(server);
+  const invite = await ok(owner.post("/invite-codes", { role: "dispatcher" }));
+  const revoking = dispatcher.delete(`/invite-codes/${invite.code}`);
+  await refused(revoking, 404, "not_found");
+  await ok((await newcomer()).post("/workspaces/join", invite));
+});
 
 test("the office's phones learn of a new name, a new role and a removal", async () => {
   const { owner, worker } = await startCompany(server);
