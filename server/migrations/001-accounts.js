@@ -75,7 +75,8 @@ async function createWorkspaces(db) {
     .addColumn("name", "text", required)
     .addColumn("ownerId", "text", to("users.id"))
     .addColumn("createdAt", "text", required)
-    .addColumn("closedAt", "text")
+    // Once it is closed: when more of its records next fall due to be erased.
+    .addColumn("eraseAt", "text")
     .addColumn("rev", "integer", zero)
     .addColumn("stamp", "text", (column) => column.notNull().defaultTo(""))
     .execute();

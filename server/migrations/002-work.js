@@ -90,7 +90,8 @@ const tables = (db) => [
 
   workspaceTable(db, "results")
     .addColumn("visitId", "text", references("visits.id"))
-    .addColumn("jobId", "text", references("jobs.id"))
+    // Not a foreign key, here or in photos: with no index, erasing a job would scan the table.
+    .addColumn("jobId", "text", required)
     .$call(withColumns("text", ["stepId", "answer", "recordedAt"], required))
     .$call(withColumns("integer", ["outOfRange", "late"], required))
     .$call(withColumns("text", ["partId", "deletedAt"]))
@@ -99,7 +100,7 @@ const tables = (db) => [
 
   workspaceTable(db, "photos")
     .addColumn("visitId", "text", references("visits.id"))
-    .addColumn("jobId", "text", references("jobs.id"))
+    .addColumn("jobId", "text", required)
     .$call(withColumns("text", ["stepId", "takenAt"], required))
     .$call(withColumns("integer", ["width", "height"]))
     .addColumn("late", "integer", required)

@@ -17,7 +17,8 @@ import { nextRevision } from "../queries/workspaces.js";
 // After this, the promise of 30 days matters more than telling the provider.
 const DAYS_TO_KEEP_TRYING_PROVIDER = 25;
 
-const keptThrough = (visit, { keepYears }) =>
+/** The last day on which a visit is a legal record, if its checklist makes it one. */
+export const keptThrough = (visit, { keepYears }) =>
   keepYears && format(addYears(parseISO(visit.date), keepYears), "yyyy-MM-dd");
 
 /** Erases what identifies the worker, or notes how long the law needs it. */

@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { addDays } from "date-fns";
+import { PURGE_AFTER_DAYS } from "../../rules/accounts.js";
 import { refusal } from "../errors.js";
 import { revokeInvites } from "../queries/invites.js";
 import {
@@ -53,10 +55,10 @@ export const createWorkspace = (
   });
 
 export async function shutDown(trx, { workspaceId, rev, now }) {
-  const closedAt = now.toISOString();
-  await endMemberships(trx, { workspaceId, removedAt: closedAt, rev });
+  const eraseAt = addDays(now, PURGE_AFTER_DAYS).toISOString();
+  await endMemberships(trx, { workspaceId, removedAt: now.toISOString(), rev });
   await revokeInvites(trx, { workspaceId });
-  await updateWorkspace(trx, workspaceId, { closedAt });
+  await updateWorkspace(trx, workspaceId, { eraseAt });
 }
 
 export const closeWorkspace = (context, caller) =>

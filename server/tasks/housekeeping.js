@@ -1,11 +1,13 @@
 import { subDays, subHours } from "date-fns";
 import { PURGE_AFTER_DAYS } from "../../rules/accounts.js";
+import { listCompaniesToErase } from "../queries/closedCompanies.js";
 import {
   deleteExpired,
   emptyWriteAheadLog,
   listLapsedRecords,
   listUsersToPurge,
 } from "../queries/purge.js";
+import { eraseClosedCompany } from "../services/closedCompanies.js";
 import { pruneHistory } from "../services/history.js";
 import { purgeLapsedRecord, purgeUser } from "../services/purge.js";
 import { REFRESH_HOURS } from "../services/sessions.js";
@@ -29,6 +31,9 @@ export async function keepHouse(context) {
   const today = now.toISOString().slice(0, 10);
   for (const visit of await listLapsedRecords(db, today)) {
     await purgeLapsedRecord(context, visit).catch(report);
+  }
+  for (const { id } of await listCompaniesToErase(db, now.toISOString())) {
+    await eraseClosedCompany(context, id).catch(report);
   }
   await deleteExpired(db, {
     now: now.toISOString(),
