@@ -166,13 +166,16 @@ test("a failed write keeps the answer on screen, says so, and can be tried again
   const { phone, list, atOffice } = await startWorkday(t, [
     { content: only("Skimmed", "Notes") },
   ]);
-  // SQLite's driver encodes each value that it binds, so this fails a write part-way.
+  // The storage takes the first page of a commit and refuses the rest.
   const setFull = (isFull) =>
     phone.page.evaluate((isFull) => {
-      window.encode ??= TextEncoder.prototype.encode;
-      TextEncoder.prototype.encode = function (text) {
-        if (isFull && text.includes("stepResult")) throw new Error("Disk full");
-        return window.encode.call(this, text);
+      window.put ??= IDBObjectStore.prototype.put;
+      IDBObjectStore.prototype.put = function (...input) {
+        if (isFull && this.transaction.hasPage) {
+          throw new DOMException("Disk full", "QuotaExceededError");
+        }
+        this.transaction.hasPage = true;
+        return window.put.apply(this, input);
       };
     }, isFull);
   await phone.goOffline();
@@ -198,6 +201,7 @@ test("a failed write keeps the answer on screen, says so, and can be tried again
   await list.next();
   await list.complete();
 
+  await phone.relaunch({ kill: true });
   const { answers } = await atOffice();
   assert.deepEqual(answers, { Skimmed: "Yes", Notes: "Pump is very noisy" });
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path, Rect } from "react-native-svg";
@@ -8,6 +8,7 @@ import Text from "../Text";
 const { card: PAPER, ink: INK } = palettes.sun;
 
 const LEAST_INK = 12;
+const DRAW_WITHIN_MS = 10_000;
 
 const point = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
@@ -19,23 +20,28 @@ function pngSize(base64) {
   return { width: at(16), height: at(20) };
 }
 
-const drawPng = (svg) => new Promise((resolve) => svg.toDataURL(resolve));
+// The library has no way to report a failure, and simply never calls back.
+function drawPng(svg) {
+  let timer;
+  return new Promise((resolve, reject) => {
+    timer = setTimeout(reject, DRAW_WITHIN_MS, new Error("No PNG was drawn."));
+    svg.toDataURL(resolve);
+  }).finally(() => clearTimeout(timer));
+}
 
-/** `strokes` are SVG paths. `onInk(strokes, draw)` is called when they have no picture yet. */
-export default function SignaturePad({ strokes, hasPicture, onStroke, onInk }) {
+/** `strokes` are SVG paths. `ref` gets `draw()`, which gives them as a picture. */
+export default function SignaturePad({ ref, strokes, onStroke }) {
   const svg = useRef(null);
   const path = useRef("");
   const hasMoved = useRef(false);
   const [wet, setWet] = useState("");
-  const [isLaidOut, setLaidOut] = useState(false);
 
-  useEffect(() => {
-    if (!isLaidOut || strokes.length === 0 || hasPicture) return;
-    onInk(strokes, async () => {
+  useImperativeHandle(ref, () => ({
+    async draw() {
       const base64 = await drawPng(svg.current);
       return { type: "image/png", base64, ...pngSize(base64) };
-    });
-  }, [isLaidOut, strokes, hasPicture, onInk]);
+    },
+  }));
 
   const pen = Gesture.Pan()
     .runOnJS(true)
@@ -67,7 +73,6 @@ export default function SignaturePad({ strokes, hasPicture, onStroke, onInk }) {
         role="img"
         aria-label="Signature pad"
         style={{ flex: 1 }}
-        onLayout={() => setLaidOut(true)}
       >
         <Svg ref={svg} width="100%" height="100%">
           <Rect width="100%" height="100%" fill={PAPER} />

@@ -1,12 +1,7 @@
 // The operations and queries that stores hand to `run`, `read` and `useLiveQuery`.
 export { clearAnswer, saveAnswer, saveDraft } from "./operations/answers.js";
 export * from "./operations/parts.js";
-export {
-  addPhoto,
-  clearSignature,
-  deletePhoto,
-  saveSignature,
-} from "./operations/photos.js";
+export { addPhoto, deletePhoto, saveSignature } from "./operations/photos.js";
 export * from "./operations/records.js";
 export * from "./operations/review.js";
 export * from "./operations/templateDrafts.js";

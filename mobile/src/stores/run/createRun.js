@@ -1,5 +1,6 @@
 import { evaluateChecklist } from "@rules";
 import { createStore } from "zustand";
+import { Refusal } from "@/services/database";
 import { takePhoto } from "@/services/device/camera";
 import { feelSaved, feelWarning } from "@/services/device/haptics";
 import { openSettings } from "@/services/device/settings";
@@ -69,6 +70,16 @@ export function createRun({ record, progress, storage }) {
     keepProgress();
   }
 
+  // The ink is drawn afresh for each try at saving it.
+  let pad = null;
+  async function drawInk() {
+    try {
+      return await pad.draw();
+    } catch {
+      throw new Refusal("no_picture", "The signature is still here.");
+    }
+  }
+
   const onward = () => placeAfter(evaluation, get().place, get().returnTo);
 
   /** Runs a write for the open step and tells whether it committed. */
@@ -100,7 +111,7 @@ export function createRun({ record, progress, storage }) {
     const doubt = draft && doubtAbout(item, draft);
     if (doubt) return set({ doubt: { ...doubt, then } });
     const save = draft
-      ? () => commit(() => settleDraft(writes, item, draft))
+      ? () => commit(() => settleDraft(writes, item, draft, drawInk))
       : failure?.retry;
     if (!save || (await save())) then();
   }
@@ -167,11 +178,8 @@ export function createRun({ record, progress, storage }) {
       await commit((item) => writes.addPhoto(item, picture));
     }),
     deletePhoto: inTurn((photo) => commit(() => writes.deletePhoto(photo))),
-    keepInk: inTurn(async (strokes, draw) => {
-      const picture = await draw().catch(() => log.warn("signature.failed"));
-      const { place, drafts } = get();
-      if (picture && drafts[place]?.strokes === strokes) editDraft({ picture });
-    }),
+    /** A ref for the signature pad. */
+    holdPad: (handle) => void (pad = handle),
 
     addParts: inTurn((namesFor) =>
       commit((item) => writes.addParts(item, namesFor(item)), {

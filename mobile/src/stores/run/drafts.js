@@ -16,13 +16,13 @@ const SETTLE = {
       ? writes.saveAnswer(item, { text })
       : writes.clearAnswer(item),
 
-  async signature(writes, item, { name, strokes, picture }) {
-    if (strokes?.length > 0 && !picture) throw new Error("The ink has no PNG.");
-    if (strokes) await writes.replacePhotos(item, picture);
-    if (name === undefined) return;
-    await (cleanText(name)
-      ? writes.saveAnswer(item, { signerName: name })
-      : writes.clearAnswer(item));
+  async signature(writes, item, { name, strokes }, drawInk) {
+    const picture = strokes?.length > 0 ? await drawInk() : null;
+    await writes.saveSignature(item, {
+      ...picture,
+      erasesInk: Boolean(strokes),
+      signerName: cleanText(name ?? item.result?.signerName ?? ""),
+    });
   },
 
   parts: (writes, item, { name }) =>
@@ -32,8 +32,9 @@ const SETTLE = {
 /** A half-filled product form has its own Save, so leaving does not record it. */
 export const settlesOnLeaving = (item) => item.step.type in SETTLE;
 
-export const settleDraft = (writes, item, draft) =>
-  SETTLE[item.step.type](writes, item, draft);
+/** `drawInk` gives the signature pad's picture. */
+export const settleDraft = (writes, item, draft, drawInk) =>
+  SETTLE[item.step.type](writes, item, draft, drawInk);
 
 /** Why a draft cannot be saved as it is: `{error}`, `{value, meant}` for a likely typo, or null. */
 export function doubtAbout(item, draft) {

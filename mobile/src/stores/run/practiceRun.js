@@ -1,4 +1,4 @@
-import { partId, templateContentSchema } from "@rules";
+import { partId, slotId, templateContentSchema } from "@rules";
 import { localDay } from "@/services/database/database";
 import { createRun } from "./createRun";
 
@@ -7,14 +7,29 @@ function storageThatKeepsNothing() {
   let count = 0;
   const row = (slot) => ({ id: String((count += 1)), ...slot });
   const nothing = async () => {};
+  const ink = new Map();
+
+  async function addPhoto(slot, { type, base64, width, height }) {
+    const takenAt = new Date().toISOString();
+    const photo = { ...row(slot), width, height, takenAt };
+    pictures.set(photo.id, `data:${type};base64,${base64}`);
+    return photo;
+  }
+
+  async function saveSignature(slot, { signerName, erasesInk, ...picture }) {
+    const id = slotId(slot.stepId, slot.partId);
+    if (erasesInk) ink.delete(id);
+    if (picture.base64) ink.set(id, [await addPhoto(slot, picture)]);
+    return {
+      results: signerName ? [{ ...row(slot), signerName }] : [],
+      photos: ink.get(id) ?? [],
+    };
+  }
+
   return {
     saveAnswer: async (slot, fields) => ({ ...row(slot), ...fields }),
-    async addPhoto(slot, { type, base64, width, height }) {
-      const takenAt = new Date().toISOString();
-      const photo = { ...row(slot), width, height, takenAt };
-      pictures.set(photo.id, `data:${type};base64,${base64}`);
-      return photo;
-    },
+    addPhoto,
+    saveSignature,
     deletePhoto: async (photo) => pictures.delete(photo.id),
     photoUri: async (photo) => pictures.get(photo.id),
     clearAnswer: nothing,

@@ -20,8 +20,10 @@ function storageOf(visitId) {
     saveAnswer: (slot, answer) =>
       write(database.saveAnswer, { ...slot, answer }),
     clearAnswer: (slot) => write(database.clearAnswer, slot),
-    addPhoto: (slot, { base64, width, height }) =>
-      write(database.addPhoto, { ...slot, base64, width, height }),
+    addPhoto: (slot, picture) =>
+      write(database.addPhoto, { ...slot, ...picture }),
+    saveSignature: (slot, signature) =>
+      write(database.saveSignature, { ...slot, ...signature }),
     deletePhoto: ({ id }) => write(database.deletePhoto, { photoId: id }),
     addParts: (parts) => write(addParts, { parts }),
     retirePart: ({ id }) => write(database.retirePart, { partId: id }),

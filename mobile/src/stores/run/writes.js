@@ -14,6 +14,7 @@ const outside = (item) => (row) => slotId(row.stepId, row.partId) !== item.id;
 /**
  * `record` is {basis, results, photos}. `storage` has:
  * saveAnswer(slot, fields) and addPhoto(slot, picture), which give the row;
+ * saveSignature(slot, signature), which gives the slot's {results, photos};
  * addParts(added, present), which gives all the visit's parts; clearAnswer(slot),
  * deletePhoto(photo) and retirePart(part).
  */
@@ -42,11 +43,13 @@ export function createWrites(storage, getRecord, apply) {
     apply({ photos: getRecord().photos.filter(({ id }) => id !== photo.id) });
   }
 
-  /** The new ink is stored before the old goes, so a failure loses neither. */
-  async function replacePhotos(item, picture) {
-    const old = getRecord().photos.filter((photo) => !outside(item)(photo));
-    if (picture) await addPhoto(item, picture);
-    for (const photo of old) await deletePhoto(photo);
+  async function saveSignature(item, signature) {
+    const saved = await storage.saveSignature(slotOf(item), signature);
+    const { results, photos } = getRecord();
+    apply({
+      results: [...results.filter(outside(item)), ...saved.results],
+      photos: [...photos.filter(outside(item)), ...saved.photos],
+    });
   }
 
   async function addParts(item, names) {
@@ -69,7 +72,7 @@ export function createWrites(storage, getRecord, apply) {
     clearAnswer,
     addPhoto,
     deletePhoto,
-    replacePhotos,
+    saveSignature,
     addParts,
     retirePart,
   };

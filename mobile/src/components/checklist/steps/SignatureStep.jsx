@@ -14,7 +14,7 @@ export default function SignatureStep({ item, draft, actions }) {
   const strokes = draft?.strokes ?? NO_STROKES;
   const name = draft?.name ?? item.result?.signerName ?? "";
   const hasInk = Boolean(saved) || strokes.length > 0;
-  const redraw = (next) => actions.editDraft({ strokes: next, picture: null });
+  const redraw = (next) => actions.editDraft({ strokes: next });
   return (
     <>
       <StepTitle item={item} />
@@ -29,10 +29,9 @@ export default function SignatureStep({ item, draft, actions }) {
           />
         ) : (
           <SignaturePad
+            ref={actions.holdPad}
             strokes={strokes}
-            hasPicture={Boolean(draft?.picture)}
             onStroke={(stroke) => redraw([...strokes, stroke])}
-            onInk={actions.keepInk}
           />
         )}
       </View>

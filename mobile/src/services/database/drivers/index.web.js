@@ -2,15 +2,13 @@
 import { Factory, SQLITE_ROW } from "@journeyapps/wa-sqlite";
 import loadModule from "@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.mjs";
 import wasm from "@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.wasm";
-import { IDBBatchAtomicVFS } from "@journeyapps/wa-sqlite/src/examples/IDBBatchAtomicVFS.js";
 import { Asset } from "expo-asset";
 import { promisifyRequest } from "idb-keyval";
 import { Refusal } from "../refusal.js";
+import { openPageStore, PAGE_BYTES } from "./pageStore.web.js";
 
 // A page that is being reloaded lets go of the lock a moment late.
 const WAIT_FOR_OTHER_TAB_MS = 1500;
-// A name holds two uuids, which the default of 64 has no room for.
-const LONGEST_PATH = 128;
 
 let claim = null;
 
@@ -32,17 +30,46 @@ function claimTab() {
   return claim;
 }
 
-async function rowsOf(sqlite, database, sql, params) {
+async function rowsOf(sqlite, statement, params) {
   const rows = [];
-  for await (const statement of sqlite.statements(database, sql)) {
+  try {
     sqlite.bind_collection(statement, params);
-    const names = sqlite.column_names(statement);
+    let names;
     while ((await sqlite.step(statement)) === SQLITE_ROW) {
+      names ??= sqlite.column_names(statement);
       const values = sqlite.row(statement);
       rows.push(Object.fromEntries(names.map((name, n) => [name, values[n]])));
     }
+    return rows;
+  } finally {
+    // A reset only repeats the error of the step before it.
+    await sqlite.reset(statement).catch(() => {});
+    sqlite.clear_bindings(statement);
   }
-  return rows;
+}
+
+/** Each statement is compiled once. Values are always bound, so there are few. */
+function connectionTo(sqlite, database, storage) {
+  const compiled = new Map();
+
+  async function compile(sql) {
+    const statements = sqlite.statements(database, sql, { unscoped: true });
+    for await (const statement of statements) return statement;
+  }
+
+  return {
+    async query(sql, params = []) {
+      if (!compiled.has(sql)) compiled.set(sql, await compile(sql));
+      return rowsOf(sqlite, compiled.get(sql), params);
+    },
+    async close() {
+      for (const statement of compiled.values()) {
+        await sqlite.finalize(statement);
+      }
+      await sqlite.close(database);
+      storage.close();
+    },
+  };
 }
 
 export const driver = {
@@ -57,26 +84,18 @@ export const driver = {
       locateFile: () => Asset.fromModule(wasm).uri,
     });
     const sqlite = Factory(module);
-    const storage = await IDBBatchAtomicVFS.create("idb", module, {
-      idbName: name,
-    });
-    storage.mxPathname = LONGEST_PATH;
+    const storage = await openPageStore("idb", module, name);
     sqlite.vfs_register(storage, true);
     module.ccall("sqlite3mc_vfs_create", "int", ["string", "int"], ["idb", 1]);
-    // Locks go by this name across the origin, so two databases must not share it.
     const database = await sqlite.open_v2(name);
-    const query = (sql, params = []) => rowsOf(sqlite, database, sql, params);
-    await query(`PRAGMA key = 'raw:${key}'`);
-    await query("PRAGMA locking_mode = EXCLUSIVE");
-    // This storage commits each transaction whole, so a stored journal only costs time.
-    await query("PRAGMA journal_mode = MEMORY");
-    return {
-      query,
-      async close() {
-        await sqlite.close(database);
-        storage.close();
-      },
-    };
+    await sqlite.exec(
+      database,
+      `PRAGMA page_size = ${PAGE_BYTES};
+       PRAGMA key = 'raw:${key}';
+       PRAGMA locking_mode = EXCLUSIVE;
+       PRAGMA journal_mode = MEMORY;`,
+    );
+    return connectionTo(sqlite, database, storage);
   },
 
   remove: (name) => promisifyRequest(indexedDB.deleteDatabase(name)),

@@ -61,22 +61,23 @@ export async function deletePhoto(tx, { photoId }) {
   await removePhotos(tx, await openVisit(tx, photo.visitId), [photo]);
 }
 
-async function removeInk(tx, slot) {
-  const visit = await openVisit(tx, slot.visitId);
-  await removePhotos(tx, visit, await rowsInSlot(tx, "photos", slot));
-}
-
-/** Replaces the ink and the name. With no `base64`, the ink stays as it is. */
-export async function saveSignature(tx, { signerName, ...picture }) {
-  if (picture.base64) {
-    await removeInk(tx, picture);
-    await addPhoto(tx, picture);
+/**
+ * Stores the ink and the name together. With no `base64` the ink stays as it
+ * is, unless `erasesInk`. Answers the slot's `{results, photos}`.
+ */
+export async function saveSignature(tx, { signerName, erasesInk, ...ink }) {
+  const { visitId, stepId, partId } = ink;
+  const slot = { visitId, stepId, partId };
+  if (ink.base64 || erasesInk) {
+    const visit = await openVisit(tx, visitId);
+    await removePhotos(tx, visit, await rowsInSlot(tx, "photos", slot));
   }
-  const { visitId, stepId, partId } = picture;
-  return saveAnswer(tx, { visitId, stepId, partId, answer: { signerName } });
-}
-
-export async function clearSignature(tx, slot) {
-  await removeInk(tx, slot);
-  await clearAnswer(tx, slot);
+  if (ink.base64) await addPhoto(tx, ink);
+  await (signerName
+    ? saveAnswer(tx, { ...slot, answer: { signerName } })
+    : clearAnswer(tx, slot));
+  return {
+    results: await rowsInSlot(tx, "results", slot),
+    photos: await rowsInSlot(tx, "photos", slot),
+  };
 }
