@@ -2,7 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { parse } from "csv-parse/sync";
 import { dayAfter } from "../rules/index.js";
-import { options, step } from "../rules/test/support/templates.js";
+import {
+  draftOf,
+  forEach,
+  options,
+  step,
+} from "../rules/test/support/templates.js";
 import {
   addSite,
   answer,
@@ -21,10 +26,7 @@ async function startSite(t, steps, siteFields) {
   const { server, openPhone } = await startApp(t);
   const company = await startCompany(server);
   const site = await addSite(company.owner, siteFields);
-  const template = await saveTemplate(company.owner, {
-    name: "Service",
-    steps,
-  });
+  const template = await saveTemplate(company.owner, draftOf(...steps));
   const schedule = (date, worker) =>
     scheduleJob(company, { site, template, date, worker });
 
@@ -74,6 +76,14 @@ test("the site log has the whole history online, and the phone's part of it offl
   const oldAnswer = await office.answer("pH").innerText();
   assert.match(oldAnswer, /6\.9\s+Out of range/);
   assert.doesNotMatch(oldAnswer, /Before/);
+
+  for (let screens = 0; screens < 4; screens += 1) await office.back();
+  await desk.see("2 visits to review");
+  await office.open("Needs attention", "pH: 6.9");
+  await desk.tap("Mark reviewed");
+  await desk.seeNo("pH: 6.9");
+  await office.back();
+  await desk.see("1 visit to review");
 });
 
 test("a fact that the office corrects reaches the next visit, and the old record stands", async (t) => {
@@ -85,6 +95,7 @@ test("a fact that the office corrects reaches the next visit, and the old record
     }),
     step("check", "Heated?", { ask: "once" }),
     step("check", "Skimmed?"),
+    forEach("spa", "Spas", [step("reading", "Jets", { ask: "once" })]),
   ]);
   await visit(7, {
     Volume: { numberValue: 1500 },
@@ -113,6 +124,13 @@ test("a fact that the office corrects reaches the next visit, and the old record
   await office.tapText("Heated? Yes");
   await desk.tap("Ask at the next visit");
   await desk.see("Heated? Asked at the next visit");
+  await desk.tap("Add spa");
+  await desk.field("Name").fill("Hot tub");
+  await desk.tap("Save");
+  await office.tapText("Not known yet");
+  await desk.field("Jets").fill("6");
+  await desk.tap("Save");
+  await desk.see("Jets: 6");
   const sent = desk.page.waitForResponse(/sync\/push/);
   await desk.goOnline();
   await sent;
@@ -135,6 +153,10 @@ test("a fact that the office corrects reaches the next visit, and the old record
     /15,000 gal\s+Remembered from the office/,
   );
   assert.match(await office.answer("Sanitiser").innerText(), /Bromine/);
+  assert.match(
+    await office.answer("Hot tub: Jets").innerText(),
+    /6\s+Remembered from the office/,
+  );
 });
 
 test("markup and formulas stay text in the review, the report and the export", async (t) => {
