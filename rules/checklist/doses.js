@@ -50,8 +50,10 @@ function acidGap(ph) {
   return inputGap(ph) ?? (ph.value < LOWEST_PH_FOR_ACID ? tooLow : null);
 }
 
-const chlorineGap = ({ neighbours, memory }) =>
-  isBromineWater(neighbours(), memory()) ? "This water uses bromine" : null;
+const chlorineGap = (reading, { neighbours, memory }) =>
+  isBromineWater({ reading, items: neighbours(), memory: memory() })
+    ? "This water uses bromine"
+    : null;
 
 function suggestion(dose, product, inputs) {
   const chemical = CHEMICALS[dose.chemical];
@@ -106,7 +108,7 @@ function consider(dose, step, scope) {
   if (!callsForDose(dose, reading)) return null;
 
   const gap =
-    (isChlorine ? chlorineGap(scope) : null) ??
+    (isChlorine ? chlorineGap(reading, scope) : null) ??
     volumeGap(inputs.volume) ??
     (isAcid ? acidGap(inputs.ph) : null);
   if (gap) return { gap: `No dose for ${reading.step.label}: ${gap}` };

@@ -11,15 +11,23 @@ function withoutGrouping(digits) {
   return separator ? digits.split(separator).join("") : null;
 }
 
-/** `{value}`, which is null for empty text, or `{error}`. */
-export function parseReading(text) {
+/**
+ * `{value}`, which is null for empty text, or `{error}`. "15,000" can be read two
+ * ways, so it is taken only where the `step` finds just one of them plausible.
+ */
+export function parseReading(text, step = {}) {
   const typed = text.trim().replace(/\s+/g, " ");
   if (typed === "") return { value: null };
 
   const digits = typed.replace(/^[-+−–] ?/, "");
   if (THOUSANDS_OR_DECIMAL.test(digits)) {
     const [whole, decimal] = ["", "."].map((mark) => typed.replace(",", mark));
-    return { error: `Write ${whole} or ${decimal}` };
+    const meanings = [whole, decimal]
+      .map((each) => parseReading(each))
+      .filter(({ value }) => !isImplausible(step, value));
+    return meanings.length === 1
+      ? meanings[0]
+      : { error: `Write ${whole} or ${decimal}` };
   }
   const plain = withoutGrouping(digits);
   if (plain === null) return { error: "Enter a number, such as 7.5" };

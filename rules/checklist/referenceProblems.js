@@ -66,9 +66,12 @@ export function* calculationProblems(step, place) {
     const used = yield* readingInput(stepId, input, "The calculation", place);
     if (used) units.add(used.unit);
   }
-  if (formula === "difference" && units.size > 0) {
-    if (units.add(step.unit).size > 1) {
+  if (formula === "difference") {
+    const [unit, other] = units;
+    if (other !== undefined) {
       yield "A difference and its two readings need the same unit";
+    } else if (unit !== undefined && unit !== step.unit) {
+      yield `This step needs the same unit as its readings: ${unit ?? "none"}`;
     }
   }
   if (step.ask !== "visit") yield "A calculation is worked out on every visit";

@@ -24,13 +24,17 @@ const says = (words) => (item) =>
 export const isSaltWater = (items) =>
   items.filter(({ step }) => step.type !== "reading").some(says(SALT));
 
-/** `memory` may be from other checklists, where a choice is known only by its id. */
-export function isBromineWater(items, memory) {
+/**
+ * `reading` is the one to be dosed. `memory` may be from other checklists, where
+ * a choice is known only by its id.
+ */
+export function isBromineWater({ reading, items, memory }) {
   const isRestated = ({ key }) =>
     items.some(({ step, value }) => step.key === key && value !== null);
   const wasBromine = ({ type, value }) =>
     type === "choice" && Array.isArray(value) && BROMINE.test(value.join());
   return (
+    BROMINE.test(reading.step.label) ||
     items.some(says(BROMINE)) ||
     memory.some((entry) => wasBromine(entry) && !isRestated(entry))
   );

@@ -45,6 +45,7 @@ export {
   blankRow,
   shareHistory,
   uncheckedUnit,
+  withCalculationInput,
   withType,
   withUnitChecked,
 } from "./stepChanges.js";

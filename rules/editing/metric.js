@@ -42,7 +42,8 @@ export function metricChanges({ rows }) {
     .map((from) => ({ from, to: metricFor(from).unit }));
 }
 
-const limit = (value) => Number(roundTo(value, 2).toPrecision(3));
+const limit = (value) =>
+  Number(roundTo(value, Math.abs(value) < 1 ? 2 : 1).toPrecision(3));
 const pick = (value) => Number(roundTo(value, 1).toPrecision(2));
 
 /** A difference has no zero to move: a split of 18 °F is one of 10 °C. */
@@ -93,12 +94,10 @@ function metricRow(row) {
 const isUsReading = ({ type, unit }) => type === "reading" && metricFor(unit);
 
 export const inMetric = (draft) =>
-  draft.rows
-    .filter(isUsReading)
-    .reduce(
-      (latest, step) =>
-        changeTestsOn(latest, step.id, ({ value }) => ({
-          value: converter(step)(value),
-        })),
-      { ...draft, rows: draft.rows.map(metricRow) },
-    );
+  draft.rows.filter(isUsReading).reduce(
+    (latest, step) =>
+      changeTestsOn(latest, step.id, ({ value }) => ({
+        value: converter(step)(value),
+      })),
+    { ...draft, rows: draft.rows.map(metricRow) },
+  );

@@ -80,3 +80,14 @@ export function shareHistory(draft, id, other) {
 
 export const isSameMeasure = (step, other) =>
   other.type === step.type && unitOf(other) === cleanUnit(unitOf(step));
+
+/** A difference is in its readings' unit, so the author need not type that. */
+export function withCalculationInput(step, name, source) {
+  const { formula, inputs } = step.calculation;
+  const takesUnit = formula === "difference" && source && !cleanUnit(step.unit);
+  return {
+    ...step,
+    ...(takesUnit && { unit: source.unit, checkedUnit: source.unit }),
+    calculation: { formula, inputs: { ...inputs, [name]: source?.id ?? null } },
+  };
+}

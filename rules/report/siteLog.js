@@ -62,7 +62,7 @@ export function logSeries(entries) {
 }
 
 /**
- * Each ask-once step of a site, as [{id, step, part, title, checklist, series,
+ * Each ask-once step of a site, as [{id, step, part, title, checklists, series,
  * entry, value}]. `entry` is null if it was never recorded, and `value` where the
  * next visit will ask. Where templates share a fact, the first one describes it.
  */
@@ -72,14 +72,17 @@ export function siteFacts({ templates, parts, memory }) {
   for (const { step, part, checklist } of onceSlots(templates, parts)) {
     const series = seriesFields(step, part);
     const id = seriesName(series);
-    if (facts.has(id)) continue;
+    if (facts.has(id)) {
+      facts.get(id).checklists.push(checklist);
+      continue;
+    }
     const [entry = null] = remembered(step, part);
     facts.set(id, {
       id,
       step,
       part,
       title: part ? `${part.name}: ${step.label}` : step.label,
-      checklist,
+      checklists: [checklist],
       series,
       entry,
       value: entry && answersStep(step, entry.value) ? entry.value : null,
@@ -104,7 +107,7 @@ function* onceSlots(templates, parts) {
 
 /** A visit asks again for an implausible fact, so saving one would correct nothing. */
 function checkReading(step, typed) {
-  const parsed = parseReading(typed);
+  const parsed = parseReading(typed, step);
   if (parsed.value == null || !isImplausible(step, parsed.value)) return parsed;
   const believable = { min: step.plausibleMin, max: step.plausibleMax };
   return { error: `This should be ${formatRange(believable, step.unit)}` };

@@ -131,6 +131,7 @@ test("bromine water gets no chlorine dose, whichever way the site says so", () =
       editedWeekly((each) => ({ ...each, when: null })),
     ),
     withStep(kinds, "bromine"),
+    poolWith({ "Pool: Bromine": 0 }, ownChecklist({ reading: "Bromine" })),
     withStep(step("check", "On bromine?"), true),
     withStep(step("reading", "Total bromine"), 4),
     withStep(step("materials", "Feeder"), { materials: tablets }),

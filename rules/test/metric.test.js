@@ -70,5 +70,5 @@ test("a condition's temperature moves with the scale, and a difference only shri
     "Supply air": 14,
   });
   const { value, range } = visit.item("Temperature split");
-  assert.deepEqual([value, range], [10, { min: 7.78, max: 11.1 }]);
+  assert.deepEqual([value, range], [10, { min: 7.8, max: 11.1 }]);
 });

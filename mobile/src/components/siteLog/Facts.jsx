@@ -11,10 +11,16 @@ import Text from "../Text";
 import FactSheet from "./FactSheet";
 import PartSheet from "./PartSheet";
 
-function FactRow({ fact: { step, value, entry, checklist }, onPress }) {
+function FactRow({ fact: { step, value, entry, checklists }, onPress }) {
   const trailing = <Icon icon={entry ? Pencil : Plus} tone="soft" />;
   if (!entry) {
-    const subtitle = `Not known yet · ${checklist}`;
+    const subtitle = [
+      "Not known yet",
+      step.unit,
+      checklists.length === 1 && checklists[0],
+    ]
+      .filter(Boolean)
+      .join(" · ");
     return <Row title={step.label} {...{ subtitle, trailing, onPress }} />;
   }
   const source = entry.visitId ? "a visit" : "the office";
@@ -44,10 +50,16 @@ export default function Facts({
   const [editing, setEditing] = useState({});
   const close = () => setEditing({});
   const rowsOf = (listed) =>
-    listed.map((fact) => (
-      <FactRow key={fact.id} fact={fact} onPress={() => setEditing({ fact })} />
-    ));
-  const ofSite = facts.filter(({ part }) => !part).sort(knownFirst);
+    [...listed]
+      .sort(knownFirst)
+      .map((fact) => (
+        <FactRow
+          key={fact.id}
+          fact={fact}
+          onPress={() => setEditing({ fact })}
+        />
+      ));
+  const ofSite = facts.filter(({ part }) => !part);
 
   if (facts.length + parts.length + repeats.length === 0) {
     return (

@@ -3,38 +3,13 @@ import { View } from "react-native";
 import Button from "../../Button";
 import Card from "../../Card";
 import Icon from "../../Icon";
-import { ArrowDown, ArrowUp, ChevronDown, ChevronUp, Trash } from "../../icons";
+import { ChevronDown, ChevronUp, Trash } from "../../icons";
 import Labelled from "../../Labelled";
 import Row from "../../Row";
 import AddButton from "./AddButton";
 import entriesOf from "./entriesOf";
 import Fault from "./Fault";
-
-function MoveButtons({ isFirst, isLast, onMove }) {
-  const look = { variant: "quiet", className: "flex-1" };
-  return (
-    <View className="flex-row gap-2">
-      {!isFirst && (
-        <Button
-          {...look}
-          icon={ArrowUp}
-          title="Up"
-          label="Move up"
-          onPress={() => onMove(-1)}
-        />
-      )}
-      {!isLast && (
-        <Button
-          {...look}
-          icon={ArrowDown}
-          title="Down"
-          label="Move down"
-          onPress={() => onMove(1)}
-        />
-      )}
-    </View>
-  );
-}
+import MoveUpButton from "./MoveUpButton";
 
 /** A list of entries with several fields each, of which one is open at a time. */
 export default function FoldingList({
@@ -64,13 +39,19 @@ export default function FoldingList({
   return (
     <Labelled error={field.error} {...labelling}>
       <View className="gap-2">
-        {shown.map(({ field: entry, number, remove, moveBy }) => (
+        {shown.map(({ field: entry, number, remove, moveUp }) => (
           <Card flush key={number}>
             <Row
               {...describe(entry.value)}
               aria-expanded={open === number}
               trailing={
                 <Icon icon={open === number ? ChevronUp : ChevronDown} />
+              }
+              actions={
+                !open &&
+                entries.length > 1 && (
+                  <MoveUpButton {...{ noun, number }} onPress={moveUp} />
+                )
               }
               onPress={() => setOpen(open === number ? null : number)}
             >
@@ -81,16 +62,6 @@ export default function FoldingList({
             {open === number && (
               <View className="gap-4 border-t border-divider p-4">
                 {renderEntry(entry)}
-                {entries.length > 1 && (
-                  <MoveButtons
-                    isFirst={number === 1}
-                    isLast={number === entries.length}
-                    onMove={(places) => {
-                      setOpen(number + places);
-                      moveBy(places);
-                    }}
-                  />
-                )}
                 <Button
                   variant="danger"
                   icon={Trash}

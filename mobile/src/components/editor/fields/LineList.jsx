@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
 import IconButton from "../../IconButton";
-import { ArrowUp, Trash } from "../../icons";
+import { Trash } from "../../icons";
 import Labelled from "../../Labelled";
 import AddButton from "./AddButton";
 import entriesOf from "./entriesOf";
+import MoveUpButton from "./MoveUpButton";
 import WordsField from "./WordsField";
 
 /**
@@ -27,7 +28,7 @@ export default function LineList({
   return (
     <Labelled error={field.error} {...labelling}>
       <View className="gap-2">
-        {entries.map(({ field: entry, number, remove, moveBy }) => (
+        {entries.map(({ field: entry, number, remove, moveUp }) => (
           <View key={number} className="flex-row items-start gap-2">
             <Input
               hideLabel
@@ -36,13 +37,7 @@ export default function LineList({
               autoFocus={hasAdded}
               field={part ? entry.at(part) : entry}
             />
-            {number > 1 && (
-              <IconButton
-                icon={ArrowUp}
-                label={`Move ${noun.toLowerCase()} ${number} up`}
-                onPress={() => moveBy(-1)}
-              />
-            )}
+            <MoveUpButton {...{ noun, number }} onPress={moveUp} />
             <IconButton
               icon={Trash}
               label={`Delete ${noun.toLowerCase()} ${number}`}

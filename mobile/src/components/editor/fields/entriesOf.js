@@ -1,7 +1,4 @@
-/**
- * The entries of a list field, each with ways to move it and take it out, and a
- * way to add one. `moveBy` takes -1 or 1.
- */
+/** The entries of a list field, each with ways to move it and take it out, and a way to add one. */
 export default function entriesOf(list) {
   const without = (index) => list.value.filter((_, at) => at !== index);
   return {
@@ -10,9 +7,9 @@ export default function entriesOf(list) {
       field: list.at(index),
       number: index + 1,
       remove: () => list.set(without(index)),
-      moveBy(places) {
+      moveUp() {
         const moved = without(index);
-        moved.splice(index + places, 0, value);
+        moved.splice(index - 1, 0, value);
         list.set(moved);
       },
     })),

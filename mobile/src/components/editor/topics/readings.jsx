@@ -1,4 +1,10 @@
-import { CALCULATIONS, conditionWords, LIMITS, typedNumber } from "@rules";
+import {
+  CALCULATIONS,
+  conditionWords,
+  LIMITS,
+  typedNumber,
+  withCalculationInput,
+} from "@rules";
 import Choice from "../../Choice";
 import { Calculator, Gauge, Grid, TriangleAlert } from "../../icons";
 import ConditionField from "../fields/ConditionField";
@@ -92,6 +98,10 @@ function CalculationForm({ editor, field: step }) {
   const formula = field.value?.formula ?? null;
   const pick = (picked) =>
     picked !== formula && field.set(picked && { formula: picked, inputs: {} });
+  function setInput(name, id) {
+    const source = editor.draft.rows.find((row) => row.id === id);
+    step.set(withCalculationInput(step.value, name, source));
+  }
   return (
     <>
       {field.error && <Fault reason={field.error} />}
@@ -109,6 +119,7 @@ function CalculationForm({ editor, field: step }) {
             {...{ editor, label, optional }}
             hint={units && `A reading in ${units}.`}
             field={field.at("inputs", name)}
+            onChange={(id) => setInput(name, id)}
             fits={({ type, unit }) =>
               type === "reading" && (fits?.(unit) ?? true)
             }
