@@ -3,6 +3,7 @@ export * from "./changes.js";
 export * from "./checklist/index.js";
 export * from "./conflicts.js";
 export * from "./coordinates.js";
+export * from "./digest.js";
 export * from "./editing/index.js";
 export * from "./edits.js";
 export * from "./fields.js";

@@ -15,6 +15,7 @@ const pushSchema = z.object({
 const pullSchema = seenSchema.extend({
   since: z.string().optional(),
   today: day.optional(),
+  abridged: z.stringbool().optional(),
 });
 
 const params = z.object({ id: uuid });

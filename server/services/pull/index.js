@@ -9,6 +9,7 @@ import { memberView } from "../views.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";
 import { addJobNeeds } from "./jobNeeds.js";
 import { listsToRead } from "./lists.js";
+import { takeOwnWork } from "./ownWork.js";
 import { Page } from "./page.js";
 
 // The first page is small, so that a new phone on a weak link can start work.
@@ -59,7 +60,8 @@ async function fillPage(page, lists, { list = 0, after }, size) {
  * is read first and revisions commit in order, so whatever changes during a
  * download is sent again by the next one, and no snapshot is needed.
  */
-export async function pullChanges({ db, now }, caller, { since, today }) {
+export async function pullChanges({ db, now }, caller, query) {
+  const { since, today, abridged } = query;
   const { membership } = caller;
   if (!membership) return pullAsOutsider(db, caller.userId);
 
@@ -90,6 +92,7 @@ export async function pullChanges({ db, now }, caller, { since, today }) {
   const lists = listsToRead(db, viewerOf(caller, goal.day), { held, goal });
   const size = usable ? PAGE_ROWS : FIRST_PAGE_ROWS;
   const next = await fillPage(page, lists, cursor, size);
+  const ownWork = abridged && held && takeOwnWork(page, caller);
   const rows = page.lists();
   // The page may hold rows that committed while it was being filled.
   const { stamp: newest } = await currentRevision(db, workspaceId);
@@ -104,6 +107,7 @@ export async function pullChanges({ db, now }, caller, { since, today }) {
     ...(rows.memberships && {
       workspace: await findWorkspace(db, workspaceId),
     }),
+    ...(ownWork && { ownWork }),
     ...rows,
   };
 }

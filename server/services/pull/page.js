@@ -43,6 +43,15 @@ export class Page {
     this.#entries.set(`${table} ${id}`, ["gone", { entity, id }]);
   }
 
+  get(table, id) {
+    const [list, row] = this.#entries.get(`${table} ${id}`) ?? [];
+    return list === "gone" ? undefined : row;
+  }
+
+  remove(table, id) {
+    this.#entries.delete(`${table} ${id}`);
+  }
+
   lists() {
     const lists = {};
     for (const [list, row] of this.#entries.values()) {
