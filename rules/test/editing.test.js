@@ -28,6 +28,7 @@ import {
   stepsToShareWith,
   templateContentSchema,
   testOn,
+  withCalculationInput,
   withType,
   withUnitChecked,
 } from "../index.js";
@@ -267,4 +268,17 @@ describe("sharing history", () => {
     assert.equal(kind.options[0].id, "cartridge");
     assert.equal(rinsed.when.tests[0].value, "cartridge");
   });
+});
+
+test("a difference takes its readings' unit, and a wrong one is named", () => {
+  const rise = find(pool, "Pressure rise");
+  const gauge = find(pool, "Filter pressure");
+  assert.equal(
+    withCalculationInput({ ...rise, unit: "" }, "from", gauge).unit,
+    "psi",
+  );
+  const [refusal] = refusals(
+    set(pool, "Pressure rise", { unit: "bar", checkedUnit: "bar" }),
+  );
+  assert.match(refusal, /same unit as its readings: psi/);
 });

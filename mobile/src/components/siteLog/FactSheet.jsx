@@ -41,9 +41,7 @@ function FactInput({ step, value, onChange, error }) {
       {...field}
       multiline={isNote}
       maxLength={LIMITS.noteLength}
-      hint={[step.unit && `In ${step.unit}.`, step.help]
-        .filter(Boolean)
-        .join(" ")}
+      hint={step.help}
       // The decimal pad has no minus sign.
       keyboardType={isNote ? "default" : "numbers-and-punctuation"}
       value={value}
@@ -71,7 +69,7 @@ export default function FactSheet({ fact, onSave, onClose }) {
   return (
     <Sheet
       visible
-      title={fact.title}
+      title={step.unit ? `${fact.title} (${step.unit})` : fact.title}
       onClose={onClose}
       footer={
         <>

@@ -69,6 +69,14 @@ async function logEntries(tx, siteId) {
   return entries;
 }
 
+async function templatesUsedFirst(tx, siteId) {
+  const jobs = await tx.list("jobs", "WHERE siteId = ?", [siteId]);
+  const used = new Set(jobs.map(({ templateId }) => templateId));
+  return (await listTemplates(tx)).sort(
+    (a, b) => used.has(b.id) - used.has(a.id),
+  );
+}
+
 /** As much of a site's log as this phone holds. */
 export async function siteLog(tx, { siteId }) {
   return {
@@ -76,6 +84,6 @@ export async function siteLog(tx, { siteId }) {
     entries: await logEntries(tx, siteId),
     memory: (await siteMemory(tx, { siteId })).entries,
     parts: await siteParts(tx, { siteId }),
-    templates: await listTemplates(tx),
+    templates: await templatesUsedFirst(tx, siteId),
   };
 }
