@@ -1,17 +1,10 @@
 import { memo } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { usePalette } from "@/styles/Theme";
-import { tones } from "@/styles/tones";
+import { buttonTones, tones } from "@/styles/tones";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
-
-const variants = {
-  main: { ...tones.dark, outline: "border-ink" },
-  quiet: { ...tones.neutral, outline: "border-edge" },
-  danger: { ...tones.red, outline: "border-red" },
-};
-const unavailable = { ...tones.disabled, outline: tones.disabled.border };
 
 /** `reason` says why the button is disabled, and shows only while it is. */
 function Button({
@@ -28,7 +21,9 @@ function Button({
   ...props
 }) {
   const palette = usePalette();
-  const { ground, outline, ink } = disabled ? unavailable : variants[variant];
+  const { ground, border, ink } = disabled
+    ? tones.disabled
+    : buttonTones[variant];
   return (
     <View className={`gap-2 ${className}`}>
       {disabled && reason ? (
@@ -42,7 +37,7 @@ function Button({
         busy={busy}
         disabled={disabled}
         accessibilityHint={disabled ? reason : undefined}
-        className={`flex-row items-center justify-center gap-2 rounded-full border-2 px-4 py-1 ${ground} ${outline}`}
+        className={`grow flex-row items-center justify-center gap-2 rounded-full border-2 px-4 py-1 ${ground} ${border}`}
         {...props}
       >
         {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}

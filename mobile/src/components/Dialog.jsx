@@ -27,7 +27,7 @@ export default function Dialog({
       <View className="shrink rounded-sheet bg-card">
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2 p-6"
+          contentContainerClassName="gap-2 px-5 pb-5 pt-6"
         >
           <Text role="heading" variant="heading">
             {title}
@@ -35,7 +35,7 @@ export default function Dialog({
           {message ? <Text tone="soft">{message}</Text> : null}
           {children}
         </ScrollView>
-        <View className="gap-2 px-4 pb-4">
+        <View className="gap-2 px-5 pb-5">
           <Button
             tall
             title={confirmTitle}

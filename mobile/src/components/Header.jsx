@@ -34,7 +34,7 @@ export default function Header({
               role="heading"
               variant="heading"
               tone="onBar"
-              numberOfLines={subtitle ? 1 : 2}
+              numberOfLines={2}
               maxFontSizeMultiplier={1.3}
             >
               {title}

@@ -1,14 +1,13 @@
 import { memo } from "react";
-import { tones } from "@/styles/tones";
+import { buttonTones, tones } from "@/styles/tones";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
+const bare = { ground: "bg-transparent", border: "border-transparent" };
 const variants = {
-  main: tones.dark,
-  quiet: tones.neutral,
-  danger: tones.red,
-  plain: { ground: "bg-transparent", ink: "ink" },
-  bar: { ground: "bg-transparent", ink: "onBar" },
+  ...buttonTones,
+  plain: { ...bare, ink: "ink" },
+  bar: { ...bare, ink: "onBar" },
 };
 
 function IconButton({
@@ -19,12 +18,12 @@ function IconButton({
   className = "",
   ...props
 }) {
-  const { ground, ink } = disabled ? tones.disabled : variants[variant];
+  const { ground, border, ink } = disabled ? tones.disabled : variants[variant];
   return (
     <Touchable
       label={label}
       disabled={disabled}
-      className={`h-target w-target items-center justify-center rounded-full ${ground} ${className}`}
+      className={`h-target w-target items-center justify-center rounded-full border-2 ${ground} ${border} ${className}`}
       {...props}
     >
       <Icon icon={icon} tone={ink} size={28} />

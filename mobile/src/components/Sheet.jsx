@@ -50,7 +50,7 @@ function Panel({ title, onClose, tall, pinned, footer, children }) {
       >
         <GestureDetector gesture={drag}>
           <View collapsable={false} className="px-4 pb-2 pt-2">
-            <View className="h-1.5 w-12 self-center rounded-full bg-outline" />
+            <View className="h-1.5 w-12 self-center rounded-full bg-divider" />
             <View className="flex-row items-center gap-2">
               <Text role="heading" variant="heading" className="flex-1">
                 {title}
@@ -66,7 +66,11 @@ function Panel({ title, onClose, tall, pinned, footer, children }) {
         >
           {children}
         </ScrollView>
-        {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}
+        {footer ? (
+          <View className="gap-2 border-t border-divider px-4 py-3">
+            {footer}
+          </View>
+        ) : null}
       </View>
     </Animated.View>
   );

@@ -13,7 +13,7 @@ export default function StatusPill({
   const { ground, ink } = tones[tone];
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1.5 self-start rounded-full py-1.5 pl-2.5 pr-3 ${ground} ${className}`}
+      className={`max-w-full flex-row items-center gap-1.5 self-start rounded-[20px] py-1.5 pl-2.5 pr-3 ${ground} ${className}`}
     >
       <Icon icon={icon} tone={ink} size={20} />
       <Text variant="caption" tone={ink} className="shrink">

@@ -11,3 +11,10 @@ export const tones = {
     ink: "onDisabled",
   },
 };
+
+/** A quiet button's ground is lost in the sun, so it has a card's edge. */
+export const buttonTones = {
+  main: tones.dark,
+  quiet: { ...tones.neutral, border: "border-edge" },
+  danger: tones.red,
+};

@@ -8,7 +8,7 @@ import { relativeDay } from "@/utils/dates";
 
 const renderStop = ({ name, address }, index) => (
   <>
-    <Text variant="strong" numberOfLines={1}>
+    <Text variant="strong" numberOfLines={2}>
       {index + 1}. {name}
     </Text>
     <Text variant="small" tone="soft" numberOfLines={1}>
@@ -43,6 +43,7 @@ export default function RouteOrderScreen({ navigation, route }) {
     >
       <ReorderList
         items={stops}
+        rowHeight={80}
         labelOf={({ name }) => name}
         renderItem={renderStop}
         onMove={(from, to) => attempt(() => placeJob(stops[from].id, to))}

@@ -6,7 +6,7 @@ import toneIcons from "../toneIcons";
 
 const SHORT_ANSWERS = ["check", "reading", "choice", "photo"];
 
-function Pill({ tone, title, detail, label }) {
+function Pill({ tone, title, detail, label = `${title}. ${detail}` }) {
   const { ground, ink } = tones[tone];
   const line = { tone: ink, numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
   return (
@@ -15,7 +15,7 @@ function Pill({ tone, title, detail, label }) {
       role="status"
       aria-live="polite"
       aria-label={label}
-      className={`w-40 rounded-field px-2.5 py-1 ${ground}`}
+      className={`w-[152px] rounded-field px-2.5 py-1 ${ground}`}
     >
       <View className="flex-row items-center gap-1">
         <Icon icon={toneIcons[tone]} tone={ink} size={18} />

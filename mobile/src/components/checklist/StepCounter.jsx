@@ -12,7 +12,7 @@ function wordsFor({ item, stepsBefore, total }) {
 
 export default function StepCounter({ fallback, onPress, ...place }) {
   const words = wordsFor(place);
-  const onBar = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+  const onBar = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
   return (
     <Touchable
       label={`${words}. Show all steps`}

@@ -25,7 +25,7 @@ export default function LastStop({ done }) {
       className={`flex-row items-center gap-2 px-4 py-2 ${ground}`}
     >
       <Icon icon={icon} tone={ink} size={20} />
-      <Text variant="caption" tone={ink} numberOfLines={1} className="flex-1">
+      <Text variant="caption" tone={ink} numberOfLines={2} className="flex-1">
         {word} {timeOfDay(finishedAtOf(last.job))} · {last.customer?.name}
       </Text>
     </View>

@@ -56,7 +56,7 @@ function VisitRow({
           ) : null}
         </View>
         {reasons.slice(0, REASONS_SHOWN).map((reason, index) => (
-          <Text key={index} variant="small" numberOfLines={2}>
+          <Text key={index} numberOfLines={3}>
             {reason}
           </Text>
         ))}

@@ -81,7 +81,7 @@ export default function TemplateOrderScreen({ navigation }) {
     <Screen
       scroll={false}
       title="Reorder"
-      subtitle="Drag the dots, or tap the arrows"
+      subtitle="Drag, or tap the arrows"
       onBack={navigation.goBack}
       pinned={
         (bySection || blocksOf(draft).length > 1) && (
