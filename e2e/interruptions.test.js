@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { PNG } from "pngjs";
 import { item, pushAll } from "../server/test/support/work.js";
 import { ok } from "./support/app.js";
+import { setDiskFull } from "./support/checklist.js";
 import { startWorkday } from "./support/workday.js";
 
 const required = (type, label) => ({ type, label, required: true });
@@ -166,38 +167,26 @@ test("a failed write keeps the answer on screen, says so, and can be tried again
   const { phone, list, atOffice } = await startWorkday(t, [
     { content: only("Skimmed", "Notes") },
   ]);
-  // The storage takes the first page of a commit and refuses the rest.
-  const setFull = (isFull) =>
-    phone.page.evaluate((isFull) => {
-      window.put ??= IDBObjectStore.prototype.put;
-      IDBObjectStore.prototype.put = function (...input) {
-        if (isFull && this.transaction.hasPage) {
-          throw new DOMException("Disk full", "QuotaExceededError");
-        }
-        this.transaction.hasPage = true;
-        return window.put.apply(this, input);
-      };
-    }, isFull);
   await phone.goOffline();
   await list.start();
   await list.at("Skimmed");
 
-  await setFull(true);
+  await setDiskFull(phone, true);
   await list.tap("Skimmed", "Yes");
   await phone.see("Not saved");
   assert.equal(await list.option("Yes").isChecked(), true);
   assert.equal(await phone.text(/^Saved/).count(), 0);
-  await setFull(false);
+  await setDiskFull(phone, false);
   await phone.tap("Try again");
   await list.saved("Skimmed", "Yes");
   await list.next();
 
   await list.at("Notes");
-  await setFull(true);
+  await setDiskFull(phone, true);
   await list.write("Notes", "Pump is noisy");
   await phone.see("Not saved");
   await phone.field("Notes").fill("Pump is very noisy");
-  await setFull(false);
+  await setDiskFull(phone, false);
   await list.next();
   await list.complete();
 

@@ -1,10 +1,9 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import fastifyPlugin from "fastify-plugin";
 import { item, pushAll, scheduleJob } from "../server/test/support/work.js";
 import { ok, startApp, startCompany } from "./support/app.js";
 import { checklistOn } from "./support/checklist.js";
+import { spoilNotes } from "./support/spoilNotes.js";
 import { startWorkday } from "./support/workday.js";
 
 const NOTE = "Leak at the pump";
@@ -46,12 +45,6 @@ test("a completion whose reply is lost waits in plain words, and Retry sends it 
 });
 
 test("a refused note shows Error, can be read after a pull, and goes only when confirmed", async (t) => {
-  const spoilNotes = fastifyPlugin(async (server) => {
-    server.addHook("preHandler", async ({ body }) => {
-      const note = body?.items?.find(({ payload }) => payload.text);
-      if (note) note.payload.stepId = randomUUID();
-    });
-  });
   const app = await startApp(t, { guards: [spoilNotes] });
   const company = await startCompany(app.server);
   await scheduleJob(company, { content });

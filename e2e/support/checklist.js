@@ -113,3 +113,16 @@ export async function answerFiveSteps(phone, { ph = "7.4" } = {}) {
   await list.write("Notes", "Pump is noisy");
   await list.sign("Customer sign-off", "Ada Marsh");
 }
+
+// The storage takes the first page of a commit and refuses the rest.
+export const setDiskFull = (phone, isFull) =>
+  phone.page.evaluate((isFull) => {
+    window.put ??= IDBObjectStore.prototype.put;
+    IDBObjectStore.prototype.put = function (...input) {
+      if (isFull && this.transaction.hasPage) {
+        throw new DOMException("Disk full", "QuotaExceededError");
+      }
+      this.transaction.hasPage = true;
+      return window.put.apply(this, input);
+    };
+  }, isFull);

@@ -1,0 +1,86 @@
+import {
+  pull,
+  pushAll,
+  skip,
+  today,
+} from "../../../server/test/support/work.js";
+
+async function planning({ stop, look, peek, press, back }) {
+  await stop("Day board", "Lena Brandt", "Day board");
+  await look("Route order", "Route order", "Reorder");
+  await look("Move stops", "To worker", "Move");
+  await look("Copy forward", "This week", "Copy");
+  await stop("Edit job", "Edit job", /Gus Halloran/);
+  await peek("Delete job", "Delete this job?", "Delete job");
+  await back();
+  await stop("Skipped job", "Reopen job", /Marta Lindqvist/);
+  await back();
+  await stop("New job", "New job", "Add job");
+  await peek("Choose a site", "Heron Way", "Site:");
+  await peek("Choose a checklist", "Mowing visit", "Checklist:");
+  await look("New job, with errors", "marked in red", "Schedule job");
+  await press("Go back");
+}
+
+async function customers({ stop, look, peek, press, back }) {
+  await stop("Customers", "Gus Halloran", "Customers");
+  await stop("New customer", "Save customer", "Add a customer");
+  await peek("Set the pin", /^Use /, /No pin yet/);
+  await back();
+  await stop("Customer", "Add a site", /Castellanos/);
+  await peek("Delete customer", /^Delete .*\?/, "Delete customer");
+  await look("Edit customer", "Save customer", "Edit customer");
+  await look("Edit site", "Save site", "Edit 77");
+  await stop("Site log", "Free chlorine", "Site log");
+  await stop("Site facts", "Rename or retire", "Facts");
+  await peek("Correct a fact", /^Save/, "Volume");
+  await stop("Rename a part", /^Retire/, "Rename or retire");
+  await peek("Retire a part", /^Retire .*\?/, "Retire");
+  await press("Close", "Go back", "Go back", "Go back");
+}
+
+async function records({ stop, look, peek, back }) {
+  await stop("Needs attention", "Theo Abernathy", "Needs attention");
+  await stop("Job review", "Mark reviewed", /Theo Abernathy/);
+  await peek("Enlarged photo", "After photo", "Enlarge");
+  await peek("Report", /^Print/, "Report");
+  await peek("Reopen a job", "Reopen this job?", "Reopen job");
+  await back();
+  await back();
+  await look("Finished jobs", "Castellanos", "Finished jobs");
+  await look("Export", "Export CSV", "Export");
+}
+
+async function crew({ stop, peek, press, back, dismiss }) {
+  await stop("Members", "Wes Okafor", "Members");
+  await stop("Member", "Make owner", /Wes Okafor/);
+  await peek("Hand over", "the owner?", "Make owner");
+  await peek("Remove a member", /^Remove .*\?/, "Remove");
+  await dismiss();
+  await stop("New invite", "Make code", "Invite someone");
+  await stop("Invite", "Share link", "Make code");
+  await peek("Revoke a code", /^Revoke .*\?/, "Revoke");
+  await dismiss();
+  await back();
+  await press("Settings");
+  await peek("Sign out", "Sign out?", "Sign out");
+  await stop("Delete account, owner", "Dana Ruiz", "Delete account");
+  await peek("Confirm deletion", "Keep my account", /Dana/, "Request deletion");
+}
+
+/** The owner's side: planning, customers, finished work and the crew. */
+export default async function office(tour) {
+  const { app, phone, sample, stop } = tour;
+  const worker = await sample("worker");
+  const { jobs } = await pull(worker);
+  const first = jobs.find(
+    ({ date, routeOrder }) => date === today() && routeOrder === 1,
+  );
+  await pushAll(worker, [skip(first, "Gate locked")]);
+  await app.signIn(phone, await sample("owner"));
+  await stop("Office", /to review/, "Office");
+  await planning(tour);
+  await customers(tour);
+  await records(tour);
+  await crew(tour);
+}
