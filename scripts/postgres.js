@@ -55,9 +55,13 @@ export async function startPostgres() {
   const port = await sparePort();
   run("initdb", "-U", "test", "-A", "trust", "-E", "UTF8", "--locale=C", "-N");
   const options = `-p ${port} -h 127.0.0.1 -k '' -c fsync=off`;
-  run("pg_ctl", "start", "-w", "-l", join(folder, "log"), "-o", options);
+  const start = ["-w", "-l", join(folder, "log"), "-o", options];
+  run("pg_ctl", "start", ...start);
   return {
     url: `postgres://test@127.0.0.1:${port}/postgres`,
+    /** With no checkpoint, so it comes back by replaying its log. */
+    crashAndRestart: () =>
+      run("pg_ctl", "restart", "-m", "immediate", ...start),
     stop() {
       run("pg_ctl", "stop", "-m", "immediate");
       rmSync(folder, { recursive: true });

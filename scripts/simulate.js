@@ -1,22 +1,19 @@
 // Plays many seeds of the sync simulation, and prints the counts.
-import { Command, InvalidArgumentError } from "commander";
+import { Command } from "commander";
 import { simulate } from "../mobile/test/data/support/simulation/index.js";
 import { startOwnServer } from "../mobile/test/data/support/simulation/ownServer.js";
+import { startShakyCluster } from "../mobile/test/data/support/simulation/shakyCluster.js";
+import { count } from "./count.js";
 
-function count(text) {
-  if (/^[1-9]\d*$/.test(text)) return Number(text);
-  throw new InvalidArgumentError("Give a whole number from 1.");
-}
-
-const { seeds, first, url, trace } = new Command("npm run simulate --")
+const { seeds, first, postgres, trace } = new Command("npm run simulate --")
   .option("--seeds <count>", "how many seeds to play", count, 100)
   .option("--first <seed>", "the first of them", count, 1)
-  .option("--url <address...>", "running demo servers over one database")
+  .option("--postgres", "three processes over PostgreSQL, with kills")
   .option("--trace", "print each seed's events")
   .parse()
   .opts();
 
-const server = url ? { urls: url } : await startOwnServer();
+const server = await (postgres ? startShakyCluster() : startOwnServer());
 const faults = {};
 const failed = [];
 let acknowledged = 0;
@@ -35,7 +32,7 @@ for (let seed = first; seed < first + seeds; seed++) {
   failed.push(seed);
   console.log(`Seed ${seed} failed:\n${outcome.problems.join("\n")}\n`);
 }
-await server.close?.();
+await server.close();
 
 const byName = Object.entries(faults).sort();
 console.log(`Seeds: ${seeds}
@@ -44,6 +41,10 @@ ${byName.map(([name, times]) => `  ${name}: ${times}`).join("\n")}
 Writes acknowledged: ${acknowledged}
 Writes lost: ${lost}
 Seeds failed: ${failed.length}`);
+for (const crash of server.crashes ?? []) {
+  console.log(crash);
+  process.exitCode = 1;
+}
 if (failed.length > 0) {
   console.log(
     `Replay one: npm run simulate -- --first ${failed[0]} --seeds 1 --trace`,

@@ -5,6 +5,9 @@ export function postgresDialect(url, onError) {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
+    // A machine that vanishes closes no connection, and would keep a
+    // workspace locked for the other processes.
+    idle_in_transaction_session_timeout: 60_000,
   });
   // Without a listener, a dropped connection ends the process. The pool
   // reports idle connections; a busy one fails its query as well.

@@ -1,11 +1,24 @@
 import Database from "better-sqlite3-multiple-ciphers";
-import { CompiledQuery, SqliteDialect, SqliteDriver } from "kysely";
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+} from "kysely";
 
 // A deferred transaction that reads and then writes fails at once when another
 // process has written in between. An immediate one waits its turn.
 class ImmediateDriver extends SqliteDriver {
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+}
+
+// Kysely migrates SQLite outside a transaction, so a kill would leave half a
+// schema, and two processes would both make it.
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
   }
 }
 
@@ -20,5 +33,6 @@ export function sqliteDialect(file) {
 
   const dialect = new SqliteDialect({ database });
   dialect.createDriver = () => new ImmediateDriver({ database });
+  dialect.createAdapter = () => new TransactionalAdapter();
   return dialect;
 }

@@ -124,16 +124,17 @@ async function drain(world) {
 /**
  * `urls` are server processes over one database, with the stand-in provider.
  * `takeBackup()` gives `{restore()}`; without it there are no restores.
+ * `upset(index)` may break a server that has a request in hand, and names how.
  * If nobody disturbs the servers (`isSteady`), a 5xx of theirs fails the seed.
  * Answers `{trace, faults, acknowledged, lost, problems}`.
  */
-export async function simulate(seed, { urls, takeBackup, isSteady }) {
+export async function simulate(seed, { urls, takeBackup, upset, isSteady }) {
   const outcome = { trace: [], faults: {}, lost: [], problems: [] };
   function note(words, { isFault } = {}) {
     outcome.trace.push(isFault ? `  ! ${words}` : words);
     if (isFault) outcome.faults[words] = (outcome.faults[words] ?? 0) + 1;
   }
-  const world = await createWorld(seed, { urls, note });
+  const world = await createWorld(seed, { urls, note, upset });
   try {
     await firstPlans(world, world.phones[0]);
     for (const phone of world.phones) await phone.sync();

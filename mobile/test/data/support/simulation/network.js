@@ -31,12 +31,19 @@ function exchange(url, { method, path, headers, body }) {
 
 const isPush = ({ path }) => path.startsWith("/sync/push");
 
-/** `onServed(request, reply)` sees all that the server answers, delivered or not. */
-export function createNetwork({ urls, dice, onServed }) {
+/**
+ * `onServed(request, reply)` sees all that the server answers, delivered or not.
+ * Until it is calm, `whileServing(index)` runs beside each request to `urls[index]`.
+ */
+export function createNetwork({ urls, dice, onServed, whileServing }) {
   let served = 0;
 
   async function serve(request) {
-    const reply = await exchange(urls[served++ % urls.length], request);
+    const index = served++ % urls.length;
+    const [reply] = await Promise.all([
+      exchange(urls[index], request),
+      network.calm || whileServing(index),
+    ]);
     if (request.method === "post") network.writes++;
     if (reply) onServed(request, reply);
     return reply;

@@ -27,7 +27,7 @@ async function hireEveryone(url) {
   return { company, drifter, again: (person) => identities.get(person)() };
 }
 
-export async function createWorld(seed, { urls, note }) {
+export async function createWorld(seed, { urls, note, upset }) {
   const { company, drifter, again } = await hireEveryone(urls[0]);
   const dice = createDice(seed);
   const ledger = createLedger();
@@ -55,7 +55,11 @@ export async function createWorld(seed, { urls, note }) {
       if (verdict.acceptedAt) ledger.noteCommit(items[at], verdict);
     }
   }
-  const network = createNetwork({ urls, dice, onServed });
+  async function whileServing(index) {
+    const fault = await upset?.(index);
+    if (fault) note(fault, { isFault: true });
+  }
+  const network = createNetwork({ urls, dice, onServed, whileServing });
 
   async function addPhone(person, account = person) {
     const hardware = createHardware();
