@@ -11,6 +11,7 @@ import { listMembershipsOf } from "../queries/memberships.js";
 import { findWorkspace, nextRevision } from "../queries/workspaces.js";
 import { lockCaller } from "./access.js";
 import { describePlace } from "./profile.js";
+import { renewSpentRuns } from "./push/jobRows.js";
 import { hashOf } from "./secrets.js";
 import { admit } from "./workspaces.js";
 
@@ -86,6 +87,7 @@ export const joinWorkspace = (context, { userId }, { code, address }) =>
           throw refusal("code_not_valid");
         }
         await admit(trx, { workspaceId, userId, role, inviteCode, rev, now });
+        await renewSpentRuns(trx, { workspaceId, userId, rev, now });
       }
       return describePlace(trx, userId);
     }),

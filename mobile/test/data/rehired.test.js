@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { ok } from "../../../server/test/support/server.js";
-import { rowsOf, work, workerWithJob } from "./support/crew.js";
+import { assertBadge, rowsOf, work, workerWithJob } from "./support/crew.js";
 
 /** A worker who has been removed, though their phone does not know yet. */
 async function removedWorker(t) {
@@ -12,7 +12,7 @@ async function removedWorker(t) {
     const { code } = await ok(owner.post("/invite-codes", {}));
     await ok(worker.post("/workspaces/join", { code }));
   }
-  return { worker, rehire, ...rest };
+  return { crew, worker, rehire, ...rest };
 }
 
 test("a slow reply that says removed does not undo a newer sign-in", async (t) => {
@@ -36,3 +36,39 @@ test("work sent while removed does not show as the job's status after a rehire",
   await phone.sync();
   assert.equal((await rowsOf(phone, "jobs"))[0].status, "scheduled");
 });
+
+for (const isMovedAway of [false, true]) {
+  const where = isMovedAway ? "is given back to them" : "is still theirs";
+  test(`a rehired worker can redo a job that they finished while removed and that ${where}`, async (t) => {
+    const { crew, job, phone, worker, rehire } = await removedWorker(t);
+    await work(phone, job, { ph: 7.3 });
+    await phone.sync();
+    const assign = ({ user }) => crew.changeJob(job, { assigneeId: user.id });
+    if (isMovedAway) await assign(crew.owner);
+    await rehire();
+    if (isMovedAway) await assign(worker);
+    await phone.signIn(worker);
+    await phone.sync();
+
+    await work(phone, job, { ph: 7.5 });
+    await phone.sync();
+    assertBadge(phone, 0);
+    const held = await ok(crew.owner.get(`/jobs/${job.id}`));
+    const readingOf = ({ id }) =>
+      held.results.find((row) => row.visitId === id && row.numberValue);
+    assert.equal(held.jobs[0].status, "completed");
+    assert.deepEqual(
+      held.visits
+        .sort((a, b) => a.run - b.run)
+        .map((visit) => [
+          readingOf(visit).numberValue,
+          visit.isRecord,
+          visit.conflicts,
+        ]),
+      [
+        [7.3, false, ["member_removed"]],
+        [7.5, true, []],
+      ],
+    );
+  });
+}

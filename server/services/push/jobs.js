@@ -1,6 +1,5 @@
 import {
   applyJobChange,
-  derivedId,
   isFinished,
   isTransition,
   jobSchema,
@@ -11,6 +10,7 @@ import {
   UNWORKED,
 } from "../../../rules/index.js";
 import { listMembers } from "../../queries/memberships.js";
+import { lastVersionByOthers, saveJob, saveOfficeChange } from "./jobRows.js";
 import { newestVersion } from "./templates.js";
 import {
   invalid,
@@ -19,16 +19,7 @@ import {
   waitForRow,
   Waiting,
 } from "./verdicts.js";
-import { followOfficeChange, recordTransition, visitFor } from "./visits.js";
-
-const SCOPE_FIELDS = ["assigneeId", "date", "siteId", "templateVersionId"];
-const ROUTE_FIELDS = [...OFFICE_JOB_FIELDS, "run", "deletedAt"];
-
-const differs = (before, after, fields) =>
-  fields.some((field) => (before?.[field] ?? null) !== (after[field] ?? null));
-
-const lastVersionByOthers = (job, userId) =>
-  job.changedBy === userId ? job.othersVersion : job.version;
+import { recordTransition, visitFor } from "./visits.js";
 
 /** The run that a change was made in, for a sender that did not name it. */
 function runOf(job, { run, version, status }) {
@@ -94,38 +85,6 @@ async function checkedOfficeFields(push, job, change) {
     templateVersionId: version.id,
     templateVersion: version.version,
   };
-}
-
-function saveJob(push, before, after) {
-  const { rows, sender, now } = push;
-  if (before && !differs(before, after, Object.keys(after))) return before;
-
-  const version = (before?.version ?? 0) + 1;
-  const job = rows.put("jobs", {
-    ...after,
-    version,
-    updatedAt: now,
-    changedBy: sender.userId,
-    othersVersion: before ? lastVersionByOthers(before, sender.userId) : 0,
-    runVersion: before?.run === after.run ? before.runVersion : version,
-    scopeRev: differs(before, after, SCOPE_FIELDS) ? rows.rev : after.scopeRev,
-  });
-  if (differs(before, job, ["assigneeId", "siteId"])) {
-    const { id: jobId, assigneeId: userId, siteId } = job;
-    const id = derivedId("holder", jobId, userId, siteId);
-    rows.put("jobHolders", { id, jobId, userId, siteId });
-  }
-  if (differs(before, job, ROUTE_FIELDS)) {
-    push.rerouted.add(job.assigneeId);
-    if (before) push.rerouted.add(before.assigneeId);
-  }
-  return job;
-}
-
-async function saveOfficeChange(push, before, after) {
-  const job = saveJob(push, before, after);
-  if (before) await followOfficeChange(push, before, job);
-  return job;
 }
 
 async function applyOfficeFields(push, stored, { entityId, payload }) {

@@ -140,6 +140,16 @@ function doubles({ ledger, hasRestored }, server) {
       .filter((item) => item.entityId === id)
       .filter(({ payload }) => payload.status === "scheduled")
       .reduce((last, { payload }) => Math.max(last, payload.run), 0);
+  // A finish that was sent while removed may have been given a new run.
+  const lastSpent = ({ id, run }) =>
+    Math.max(
+      0,
+      ...server.visits
+        .filter((visit) => visit.jobId === id && visit.run < run)
+        .filter((visit) => isFinished(visit))
+        .filter(({ conflicts }) => conflicts.includes("member_removed"))
+        .map((visit) => visit.run),
+    );
   const isSaved = (row) =>
     saved("template").some(({ payload }) =>
       agree(row, payload, [hasRestored ? "name" : "versionId"]),
@@ -151,7 +161,9 @@ function doubles({ ledger, hasRestored }, server) {
         timesSaved(row).length,
     ),
     ...server.photos.filter(({ id }) => !ledger.photoBytes.has(id)),
-    ...server.jobs.filter((job) => job.run !== lastReopened(job) + 1),
+    ...server.jobs.filter(
+      (job) => job.run !== Math.max(lastReopened(job), lastSpent(job)) + 1,
+    ),
     ...server.templates.filter((row) => !isSaved(row)),
   ];
 }
