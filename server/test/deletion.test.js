@@ -225,6 +225,8 @@ test("an owner asks on the web, from the browser that signed in, and hands over"
   );
   await ok(owner.post("/workspaces/hand-over", { userId: heir.user.id }));
 
+  await ok(owner.patch("/me", { displayName: "<script>=1+1" }));
+
   const [, link] = (await ok(stranger.get("/delete-account"))).match(
     /href="([^"]*google)"/,
   );
@@ -236,6 +238,7 @@ test("an owner asks on the web, from the browser that signed in, and hands over"
   await refused(stranger.get(locationOf(back)), 400, "sign_in_expired");
   const page = await ok(stranger.get(locationOf(back), { cookie }));
   assert.match(page, /Hand it to Walt Worker/);
+  assert.match(page, /Hand it to &lt;script&gt;&#x3D;1\+1/);
   assert.equal((await ok(heir.get("/me"))).user.deleteRequestedAt, null);
 
   const form = hiddenFields(page);
