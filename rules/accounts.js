@@ -28,7 +28,7 @@ export const profileSchema = z.object({
 export const workspaceSchema = z.object({
   id: uuid.optional(),
   name: requiredText(LIMITS.nameLength),
-  trades: z.array(z.enum(TRADES)).default([]),
+  trades: z.array(z.enum(TRADES)).max(TRADES.length).default([]),
 });
 
 export const inviteSchema = z.object({

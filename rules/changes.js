@@ -36,7 +36,7 @@ export const siteSchema = z.object({
 
 export const sitePartSchema = z.object({
   siteId: uuid,
-  kind: requiredText(LIMITS.nameLength),
+  kind: requiredText(LIMITS.handleLength),
   name: requiredText(LIMITS.nameLength),
   order: count.optional(),
   retiredAt: instant.nullish(),

@@ -21,6 +21,7 @@ export const LIMITS = {
   longestIntervalDays: 3650,
   longestKeepYears: 50,
   largestNumber: 1e12,
+  rowsPerVisit: 20_000,
   memoryEntriesPerVisit: 20_000,
   photosPerStep: 10,
   photoLongEdge: 1600,
@@ -30,6 +31,8 @@ export const LIMITS = {
   // The app holds the whole file in memory, while the server streams it.
   exportDaysInApp: 366,
   usesPerInvite: 1000,
+  // As JSON. At three bytes a character, it still fits in one request.
+  changeLength: 1_000_000,
   itemsPerPush: 1000,
   requestBytes: 4_000_000,
 };

@@ -6,8 +6,13 @@ import {
 } from "./checklist/index.js";
 import { visitId } from "./ids.js";
 import { UNWORKED } from "./jobs.js";
+import { LIMITS } from "./limits.js";
 
 export const RECENT_VISITS = 3;
+
+/** The refusal of one more row in `table`, "results" or "photos". */
+export const visitIsFull = (table) =>
+  `A visit holds at most ${LIMITS.rowsPerVisit} ${table === "photos" ? "photos" : "answers"}.`;
 
 /** `seen` is the job as its worker saw it: {siteId, templateVersionId, date}. */
 export const newVisit = ({ job, run, userId, seen = job }) => ({

@@ -4,6 +4,7 @@ import { day, instant, requiredText, text, uuid } from "../fields.js";
 import { LIMITS } from "../limits.js";
 import {
   STEP_TYPES,
+  fitsInOneChange,
   handle,
   list,
   listOrEmpty,
@@ -53,16 +54,18 @@ export const memoryEntrySchema = z.object({
   visitId: orNull(uuid),
 });
 
-export const basisSchema = z.object({
-  parts: listOrEmpty(
-    z.object({
-      id: uuid,
-      kind: handle,
-      name: requiredText(LIMITS.nameLength),
-      // Set on a part that the worker added during this visit.
-      added: z.boolean().optional(),
-    }),
-    LIMITS.partsPerSite,
-  ),
-  memory: listOrEmpty(memoryEntrySchema, LIMITS.memoryEntriesPerVisit),
-});
+export const basisSchema = z
+  .object({
+    parts: listOrEmpty(
+      z.object({
+        id: uuid,
+        kind: handle,
+        name: requiredText(LIMITS.nameLength),
+        // Set on a part that the worker added during this visit.
+        added: z.boolean().optional(),
+      }),
+      LIMITS.partsPerSite,
+    ),
+    memory: listOrEmpty(memoryEntrySchema, LIMITS.memoryEntriesPerVisit),
+  })
+  .refine(fitsInOneChange, "This is too long to send");

@@ -29,6 +29,10 @@ export const wholeNumber = (min, max) => {
 export const list = (element, maxLength) =>
   z.array(element).max(maxLength, `Use at most ${maxLength}`);
 
+/** For the two shapes whose fields' own limits add up to more than a request. */
+export const fitsInOneChange = (value) =>
+  JSON.stringify(value).length <= LIMITS.changeLength;
+
 /** Null and missing both come out as the fallback. */
 export const withFallback = (schema, fallback) =>
   schema.nullish().transform((value) => value ?? fallback);

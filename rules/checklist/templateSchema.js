@@ -9,6 +9,7 @@ import { CHEMICALS } from "./chemicals.js";
 import { CONDITION_OPS } from "./conditions.js";
 import {
   STEP_TYPES,
+  fitsInOneChange,
   handle,
   list,
   listOrEmpty,
@@ -143,4 +144,5 @@ export const templateContentSchema = z
     sections: listOrEmpty(sectionSchema, LIMITS.stepsPerTemplate),
     keepYears: orNull(wholeNumber(1, LIMITS.longestKeepYears)),
   })
-  .overwrite(withIdentities);
+  .overwrite(withIdentities)
+  .refine(fitsInOneChange, "This checklist is too long. Split it in two");

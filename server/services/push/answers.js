@@ -6,6 +6,7 @@ import {
   LIMITS,
   pickFields,
   takesPictures,
+  visitIsFull,
 } from "../../../rules/index.js";
 import { deletePhotoBytes } from "../../queries/photos.js";
 import { withDefaultPart } from "./defaultPart.js";
@@ -80,6 +81,15 @@ async function othersInSlot(rows, table, slot) {
   );
 }
 
+async function requireRoom(rows, table, { visitId }) {
+  const most = LIMITS.rowsPerVisit;
+  if ((await rows.mostChildren(table, visitId)) < most) return;
+  const held = await rows.children(table, visitId);
+  if (held.filter(({ deletedAt }) => !deletedAt).length >= most) {
+    throw invalid(visitIsFull(table));
+  }
+}
+
 const standingInSlot = async (rows, table, slot) =>
   (await othersInSlot(rows, table, slot)).filter(({ late }) => !late);
 
@@ -111,6 +121,9 @@ export async function applyResult(push, item) {
     sameSlot(stored, slot) &&
     isDeepStrictEqual(stored.answer, answer);
   if (isRepeat) return;
+  if (!clears && (!stored || stored.deletedAt)) {
+    await requireRoom(rows, "results", slot);
+  }
 
   const late = await isLate(push, place, recordedAt);
   const isAsSent = !late && slot.id === item.entityId && slot.partId === partId;
@@ -168,6 +181,7 @@ export async function applyPhoto(push, item) {
   if (taken.length >= LIMITS.photosPerStep) {
     throw invalid(`A step takes at most ${LIMITS.photosPerStep} photos.`);
   }
+  await requireRoom(rows, "photos", slot);
   const { width, height, takenAt } = item.payload;
   const late = await isLatePhoto(push, place, takenAt);
   rows.put("photos", { ...slot, width, height, late, takenAt: takenAt ?? now });

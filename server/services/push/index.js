@@ -139,7 +139,7 @@ export async function pushItems(context, caller, request) {
     const ids = valid.map(({ item }) => item.id);
     const receipts = await findReceipts(trx, { workspaceId, userId }, ids);
     await readAhead(
-      push.rows,
+      push,
       valid.map(({ item }) => item).filter(({ id }) => !receipts.has(id)),
     );
     const issued = await applyInOrder(push, valid, receipts);

@@ -37,7 +37,8 @@ export function waitIfRestored({ afterRestore }, field) {
 export const invalid = (message) => new Rejected("invalid", message);
 
 export function parseOrReject(schema, value) {
-  const parsed = schema.safeParse(value);
+  // Listing every fault of a request full of them would take many seconds.
+  const parsed = schema.safeParse(value, { abortEarly: true });
   if (!parsed.success) throw invalid(describeIssues(parsed.error.issues));
   return parsed.data;
 }

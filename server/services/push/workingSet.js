@@ -98,6 +98,12 @@ export class WorkingSet {
       .filter((row) => row[parentColumn] === parentId);
   }
 
+  /** At least as many as `children` gives, without the cost of listing them. */
+  async mostChildren(table, parentId) {
+    await this.preloadChildren(table, [parentId]);
+    return this.#tables[table].childIds.get(parentId)?.size ?? 0;
+  }
+
   /** Stamps and keeps the row. One that has not changed is not sent out again. */
   put(table, row) {
     const before = this.#tables[table].rows.get(row.id);

@@ -1,6 +1,12 @@
 import { answerFields, pickFields } from "../../../../../rules/index.js";
 import { recordInstead } from "../outbox.js";
-import { nextInstant, openVisit, rowsInSlot, slotOf } from "./openVisit.js";
+import {
+  nextInstant,
+  openVisit,
+  requireRoom,
+  rowsInSlot,
+  slotOf,
+} from "./openVisit.js";
 
 export async function removeResults(tx, visit, results) {
   for (const result of results) {
@@ -20,6 +26,7 @@ export async function removeResults(tx, visit, results) {
 export async function saveAnswer(tx, { answer, ...slot }) {
   const visit = await openVisit(tx, slot.visitId);
   const [earlier] = await rowsInSlot(tx, "results", slot);
+  if (!earlier) await requireRoom(tx, "results", visit);
   const id = earlier?.id ?? tx.newId();
   await recordInstead(tx, {
     entity: "stepResult",

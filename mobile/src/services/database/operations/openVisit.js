@@ -1,5 +1,5 @@
 // What the operations on a visit in progress share.
-import { isFinished } from "../../../../../rules/index.js";
+import { isFinished, LIMITS, visitIsFull } from "../../../../../rules/index.js";
 import { getOrRefuse, Refusal } from "../refusal.js";
 
 export const alreadyFinished = () =>
@@ -33,6 +33,16 @@ export const rowsInSlot = (tx, table, { visitId, stepId, partId }) =>
      ORDER BY seq`,
     [visitId, stepId, partId],
   );
+
+export async function requireRoom(tx, table, visit) {
+  const [{ held }] = await tx.sql(
+    `SELECT count(*) AS held FROM ${table} WHERE visitId = ?`,
+    [visit.id],
+  );
+  if (held >= LIMITS.rowsPerVisit) {
+    throw new Refusal("visit_full", visitIsFull(table));
+  }
+}
 
 /** Now, but after all that the visit has recorded, even if the clock went back. */
 export async function nextInstant(tx, visit) {

@@ -4,7 +4,7 @@ import { imageTypeOf } from "../imageType.js";
 import { record, recordInstead, untried } from "../outbox.js";
 import { Refusal } from "../refusal.js";
 import { clearAnswer, saveAnswer } from "./answers.js";
-import { openVisit, rowsInSlot, slotOf } from "./openVisit.js";
+import { openVisit, requireRoom, rowsInSlot, slotOf } from "./openVisit.js";
 
 function decode(base64) {
   // Android wraps its base64 into lines.
@@ -41,6 +41,7 @@ export async function addPhoto(tx, { base64, width, height, ...slot }) {
       `A step takes at most ${LIMITS.photosPerStep} photos.`,
     );
   }
+  await requireRoom(tx, "photos", visit);
   const id = tx.newId();
   await tx.sql("INSERT INTO photoBytes (id, bytes) VALUES (?, ?)", [
     id,

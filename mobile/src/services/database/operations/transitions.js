@@ -1,5 +1,6 @@
 // Start, skip and complete. Each answers the visit, and is safe to repeat.
 import {
+  basisSchema,
   isFinished,
   newVisit,
   pickFields,
@@ -127,7 +128,8 @@ export async function completeJob(tx, { visitId, position }) {
       status: "completed",
       completedAt: await nextInstant(tx, visit),
       completedPosition: position ?? undefined,
-      basis: reliedBasis(evaluation),
+      // One that is too large to send is left out, and the server uses its own.
+      basis: basisSchema.safeParse(reliedBasis(evaluation)).data,
     },
   );
 }
