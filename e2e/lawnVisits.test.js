@@ -37,7 +37,7 @@ test("an irrigation check repeats for each of 8 zones", async (t) => {
   assert.equal(answers["Zone 5: Photo of the fault"], "1 photo");
   assert.deepEqual(
     visit.flags.map(({ message }) => message),
-    ["Zone 5: Heads: Broken"],
+    ["Zone 5 · Heads: Broken"],
   );
 });
 

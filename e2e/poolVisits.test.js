@@ -89,8 +89,7 @@ test("a salt pool with a spa is described once, dosed by its own volumes, and kn
   await leave(list);
 
   // The pool's suggestion was seen and not taken, so nothing is recorded for it.
-  await phone.see("Still to do: Pool: Chemicals added");
-  await phone.text("Required · Not answered").tap();
+  await phone.text("Still to do: Pool: Chemicals added").tap();
   await phone.tap("I added 32 fl oz");
   await list.saved("Chemicals added", "32 fl oz Liquid chlorine (12%)");
   await list.next();
@@ -144,7 +143,7 @@ test("a salt pool with a spa is described once, dosed by its own volumes, and kn
     second.visit.flags
       .filter(({ kind }) => kind === "changedFact")
       .map(({ message }) => message),
-    ["Spa: Volume: Changed from 400 gal to 450 gal"],
+    ["Spa · Volume: Changed from 400 gal to 450 gal"],
   );
 });
 
@@ -244,6 +243,6 @@ test("in a commercial log, a pH past the limit opens the closure action and a re
   assert.equal(answers["Pool: pH retest"], "7.6");
   assert.deepEqual(
     visit.flags.map(({ message }) => message),
-    ["Pool: pH: 8.2 (should be 7–7.8)"],
+    ["Pool · pH: 8.2 (should be 7–7.8)"],
   );
 });

@@ -26,18 +26,22 @@ const FLAG_WORDS = {
 
 const FLAG_KINDS = Object.keys(FLAG_WORDS);
 
-/** The flags that an asked item raises. */
-export function flagsOf(item) {
-  const flags = [];
-  for (const kind of FLAG_KINDS) {
-    const words = FLAG_WORDS[kind](item);
-    if (!words) continue;
-    flags.push({
-      kind,
-      stepId: item.step.id,
-      partId: item.part?.id ?? null,
-      message: `${item.title}${item.title.endsWith("?") ? "" : ":"} ${words}`,
-    });
-  }
-  return flags;
+/** What is wrong with an asked item, as [{kind, words}]. */
+export const concernsOf = (item) =>
+  FLAG_KINDS.map((kind) => ({ kind, words: FLAG_WORDS[kind](item) })).filter(
+    ({ words }) => words,
+  );
+
+function flagMessage({ step, part, title }, words) {
+  const subject = part ? `${part.name} · ${step.label}` : title;
+  return `${subject}${subject.endsWith("?") ? "" : ":"} ${words}`;
 }
+
+/** The flags that an asked item raises. */
+export const flagsOf = (item) =>
+  concernsOf(item).map(({ kind, words }) => ({
+    kind,
+    stepId: item.step.id,
+    partId: item.part?.id ?? null,
+    message: flagMessage(item, words),
+  }));

@@ -4,7 +4,7 @@ export { CHEMICALS } from "./chemicals.js";
 export { CONDITION_OPS } from "./conditions.js";
 export { describeAnswer, describeMaterial, describeValue } from "./describe.js";
 export { evaluateChecklist, sectionRuns } from "./evaluate.js";
-export { flagsOf } from "./flags.js";
+export { concernsOf, flagsOf } from "./flags.js";
 export { slotId } from "./items.js";
 export { latestMemory, memoryFromVisit, reliedBasis } from "./memory.js";
 export {

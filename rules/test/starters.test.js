@@ -148,7 +148,7 @@ test("an irrigation check runs through eight zones", () => {
   assert.equal(asked.filter(({ step }) => step.label === "Heads").length, 8);
   assert.deepEqual(
     flags.map(({ message }) => message),
-    ["Zone 8: Heads: Broken"],
+    ["Zone 8 · Heads: Broken"],
   );
 });
 

@@ -2,6 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import NoJob from "@/components/nextJob/NoJob";
 import SyncBadge from "@/components/SyncBadge";
+import { useIsOffice } from "@/stores/session";
 import { syncNow, useSync, useSyncState } from "@/stores/sync";
 
 export function LiveSyncBadge() {
@@ -17,12 +18,15 @@ export function LiveSyncBadge() {
 }
 
 export function LiveNoJob({ day }) {
+  const navigation = useNavigation();
+  const isOffice = useIsOffice();
   const { problem, online } = useSync();
   return (
     <NoJob
       day={day}
       unreachable={Boolean(problem) || !online}
       onRefresh={syncNow}
+      onOpenOffice={isOffice && (() => navigation.navigate("Office"))}
     />
   );
 }

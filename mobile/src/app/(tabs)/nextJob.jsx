@@ -14,6 +14,7 @@ import {
   skipStop,
   useWorkingDay,
 } from "@/stores/stops";
+import { useSync } from "@/stores/sync";
 import log from "@/utils/log";
 import { LiveNoJob, LiveSyncBadge } from "./live";
 
@@ -28,6 +29,7 @@ function useResumeAfterKill(navigation) {
 
 export default function NextJobScreen({ navigation }) {
   const { data: day, error } = useWorkingDay();
+  const online = useSync((sync) => sync.online);
   // The job is noted when the sheet opens, since a download may change which is next.
   const [jobToSkip, setJobToSkip] = useState(null);
   useResumeAfterKill(navigation);
@@ -53,6 +55,7 @@ export default function NextJobScreen({ navigation }) {
   return (
     <Screen
       title="Next job"
+      subtitle={online ? undefined : "Working offline"}
       right={<LiveSyncBadge />}
       pinned={day && <LastStop done={day.done} />}
       footer={footer}

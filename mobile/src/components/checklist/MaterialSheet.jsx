@@ -95,7 +95,7 @@ export default function MaterialSheet({
     <Sheet
       visible
       title={form.productId ? form.name : "Add a product"}
-      pinned={failure && <SaveFailure message={failure.message} />}
+      pinned={failure && <SaveFailure failure={failure} />}
       footer={footer}
       onClose={() => (form.typed ? setDiscarding(true) : onClose())}
     >

@@ -24,13 +24,13 @@ export default function QuickPicks({ picks, range, value, onPick }) {
         (row, index) =>
           row.length > 0 && (
             <View key={index} className="flex-row gap-2">
-              {row.map((pick) => {
+              {row.map((pick, column) => {
                 const outside = Boolean(range) && isOutside(pick, range);
                 const { ground, ink } = coloursFor(pick === value, outside);
                 return (
                   <Touchable
                     guarded
-                    key={pick}
+                    key={column}
                     role="radio"
                     checked={pick === value}
                     label={formatNumber(pick)}

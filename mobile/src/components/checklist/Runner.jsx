@@ -1,22 +1,19 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useCallback, useEffect, useRef, useState } from "react";
 import Dialog from "../Dialog";
 import { X } from "../icons";
+import Screen from "../Screen";
 import CantDoSheet from "./CantDoSheet";
 import Overview from "./Overview";
 import ProgressBar from "./ProgressBar";
 import SavedPill from "./SavedPill";
+import SaveFailure from "./SaveFailure";
+import StepBody, { opensKeyboard } from "./StepBody";
+import StepButtons from "./StepButtons";
 import StepCounter from "./StepCounter";
-import StepScreen from "./StepScreen";
 import Summary from "./Summary";
+import SummaryButtons from "./SummaryButtons";
 import TypoQuestion from "./TypoQuestion";
-
-// These steps hold no state of their own, and redrawing a screen is much quicker than rebuilding it.
-const SHARE_A_SCREEN = ["check", "choice", "reading"];
-
-const screenKey = ({ id, step }) =>
-  SHARE_A_SCREEN.includes(step.type) ? "shared" : id;
+import useAndroidBack from "./useAndroidBack";
 
 /** A checklist, one step on a screen, then its summary. `run` is the state of stores/run. */
 export default function Runner({
@@ -28,57 +25,52 @@ export default function Runner({
   onComplete,
   onSkip,
 }) {
-  const { item, evaluation, stepsBefore, saved, doubt, actions } = run;
+  const { item, evaluation, stepsBefore, saved, failure, doubt, actions } = run;
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const askWhyNot = useCallback(() => setSheet("cantDo"), []);
-  // Typed input stays as a draft. A photo or a tap that failed to save does not.
-  const wouldLoseWork = Boolean(run.failure?.retry) && !run.drafts[item?.id];
   const leave = useCallback(async () => {
-    let settled = false;
-    await actions.settle(() => (settled = true));
-    if (settled || !wouldLoseWork) onLeave();
+    if (await actions.prepareToLeave()) onLeave();
     else setSheet("unsaved");
-  }, [actions, onLeave, wouldLoseWork]);
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android") return;
-      const back = BackHandler.addEventListener("hardwareBackPress", () => {
-        leave();
-        return true;
-      });
-      return () => back.remove();
-    }, [leave]),
-  );
+  }, [actions, onLeave]);
+  useAndroidBack(leave);
+  const body = useRef(null);
+  useEffect(() => {
+    body.current?.scrollTo({ y: 0, animated: false });
+  }, [run.place]);
   const total = evaluation.asked.length;
 
-  const header = {
-    backIcon: X,
-    backLabel: "Leave the checklist",
-    onBack: leave,
-    middle: (
-      <StepCounter
-        {...{ item, stepsBefore, total }}
-        fallback={title}
-        onPress={() => actions.settle(() => setSheet("overview"))}
-      />
-    ),
-    right: <SavedPill saved={saved} practice={practice} />,
-    pinned: <ProgressBar done={stepsBefore} total={total} />,
-  };
+  const counter = (
+    <StepCounter
+      {...{ item, stepsBefore, total }}
+      fallback={title}
+      onPress={() => actions.settle(() => setSheet("overview"))}
+    />
+  );
+  const footer = item ? (
+    <>
+      {failure && <SaveFailure failure={failure} />}
+      <StepButtons run={run} onCantDo={askWhyNot} />
+    </>
+  ) : (
+    <SummaryButtons run={run} onComplete={onComplete} />
+  );
 
   return (
     <>
-      {item ? (
-        <StepScreen
-          key={screenKey(item)}
-          run={run}
-          header={header}
-          onCantDo={askWhyNot}
-        />
-      ) : (
-        <Summary {...{ run, header, title, onComplete }} />
-      )}
+      <Screen
+        backIcon={X}
+        backLabel="Leave the checklist"
+        onBack={leave}
+        middle={counter}
+        right={<SavedPill saved={saved} practice={practice} />}
+        pinned={<ProgressBar done={stepsBefore} total={total} />}
+        scroll={Boolean(item) && opensKeyboard(item)}
+        scrollRef={body}
+        footer={footer}
+      >
+        {item ? <StepBody run={run} /> : <Summary run={run} />}
+      </Screen>
       {sheet === "overview" && (
         <Overview {...{ run, title, stop, onSkip }} onClose={closeSheet} />
       )}

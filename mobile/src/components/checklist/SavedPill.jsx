@@ -15,7 +15,7 @@ function Pill({ tone, title, detail, label = `${title}. ${detail}` }) {
       role="status"
       aria-live="polite"
       aria-label={label}
-      className={`w-[152px] rounded-field px-2.5 py-1 ${ground}`}
+      className={`w-[152px] rounded-field px-2.5 py-0.5 ${ground}`}
     >
       <View className="flex-row items-center gap-1">
         <Icon icon={toneIcons[tone]} tone={ink} size={18} />
@@ -46,8 +46,8 @@ export default function SavedPill({ saved, practice }) {
   return (
     <Pill
       tone={flagged ? "amber" : "green"}
-      title={isShort ? (answer ?? "No answer") : verb}
-      detail={isShort ? `${verb}: ${label}` : label}
+      title={verb}
+      detail={isShort ? `${answer ?? "No answer"} · ${label}` : label}
       label={`${verb}. ${label}: ${words}`}
     />
   );

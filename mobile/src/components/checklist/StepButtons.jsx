@@ -4,7 +4,8 @@ import { ArrowRight } from "../icons";
 
 const TAPPED_ANSWERS = ["check", "choice"];
 
-function middleButton(item, actions, onCantDo) {
+function middleButton({ item, failure, actions }, onCantDo) {
+  if (failure) return { title: "Try again", onPress: actions.settle };
   const isTapped = TAPPED_ANSWERS.includes(item.step.type);
   if (item.cantDo || (isTapped && item.result)) {
     return { title: "Clear", onPress: actions.clear };
@@ -15,15 +16,11 @@ function middleButton(item, actions, onCantDo) {
   return null;
 }
 
-/** Next always works, but stands out only when the step `isReady` to be left. */
-export default function StepButtons({
-  item,
-  isFirst,
-  isReady,
-  actions,
-  onCantDo,
-}) {
-  const middle = middleButton(item, actions, onCantDo);
+export default function StepButtons({ run, onCantDo }) {
+  const { item, drafts, actions } = run;
+  const middle = middleButton(run, onCantDo);
+  // Next always works, but stands out only when the step is ready to be left.
+  const isReady = item.done || !item.step.required || Boolean(drafts[item.id]);
   return (
     <View className="flex-row gap-2">
       <Button
@@ -32,7 +29,7 @@ export default function StepButtons({
         title="Back"
         variant="quiet"
         className={middle ? "" : "flex-1"}
-        disabled={isFirst}
+        disabled={run.stepsBefore === 0}
         onPress={actions.back}
       />
       {middle && <Button tall guarded variant="quiet" {...middle} />}

@@ -25,16 +25,22 @@ export default function StepTitle({ item, cramped = false }) {
   const help = step.help ?? section?.help;
   const state = stateWords(item);
   const isOptional = !step.required && !item.computed;
+  const variant = cramped || title.length > LONG_TITLE ? "heading" : "title";
   return (
-    <View className={cramped ? "gap-1" : "gap-2 pt-2"}>
+    <View className={cramped ? "gap-0.5" : "gap-2"}>
       <View className="flex-row items-center gap-2">
         <Text
           role="heading"
           aria-live="polite"
-          variant={cramped || title.length > LONG_TITLE ? "heading" : "title"}
+          variant={variant}
           className="flex-1"
         >
-          {title}
+          {item.part && (
+            <Text variant={variant} role="none" tone="soft">
+              {item.part.name}:{" "}
+            </Text>
+          )}
+          {step.label}
         </Text>
         {isOptional && (
           <Text variant="small" tone="soft">

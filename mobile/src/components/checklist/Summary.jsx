@@ -1,30 +1,19 @@
-import { slotId, underHeadings } from "@rules";
-import { useEffect, useState } from "react";
+import { concernsOf, underHeadings } from "@rules";
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
 import { FlatList, View } from "react-native";
 import { dayAndTime } from "@/utils/dates";
-import Button from "../Button";
-import { Check, Clock, Flag } from "../icons";
-import Notice from "../Notice";
+import { Clock, Flag } from "../icons";
 import Row from "../Row";
 import RowGroup from "../RowGroup";
-import Screen from "../Screen";
 import StatusPill from "../StatusPill";
 import Text from "../Text";
 import onFileIn from "./onFile";
 import StepRow from "./StepRow";
 import StoredPicture from "./StoredPicture";
 
-const NAMED_MISSING = 2;
 const ROWS_IN_A_CARD = 10;
+const NO_CARDS = [];
 const CLOCK_TICK_MS = 5000;
-
-function missingWords(missing) {
-  const named = missing
-    .slice(0, NAMED_MISSING)
-    .map(({ title }) => title.replace(/\?$/, ""));
-  const more = missing.length - named.length;
-  return `Still to do: ${named.join(", ")}${more > 0 ? ` and ${more} more` : ""}`;
-}
 
 function CompletionTime() {
   const [now, setNow] = useState(() => new Date());
@@ -65,19 +54,22 @@ const cardsOf = (evaluation) =>
     { id: "onFile", title: "On file", items: onFileIn(evaluation) },
   ].flatMap(inCards);
 
-function Flags({ flags, onOpen }) {
+function Flags({ items, onOpen }) {
   return (
     <RowGroup title="Flagged for the office">
-      {flags.map(({ kind, stepId, partId, message }) => (
-        <Row
-          guarded
-          key={`${kind}/${stepId}/${partId}`}
-          icon={Flag}
-          tone="amber"
-          title={message}
-          onPress={() => onOpen(slotId(stepId, partId))}
-        />
-      ))}
+      {items.flatMap((item) =>
+        concernsOf(item).map(({ kind, words }) => (
+          <Row
+            guarded
+            key={`${kind}/${item.id}`}
+            icon={Flag}
+            tone="amber"
+            title={item.title}
+            subtitle={words}
+            onPress={() => onOpen(item.id)}
+          />
+        )),
+      )}
     </RowGroup>
   );
 }
@@ -106,77 +98,33 @@ function AnswerCard({ title, items, underPart, actions }) {
   );
 }
 
-export default function Summary({ run, header, title, onComplete }) {
-  const { evaluation, actions } = run;
-  const { flags, missing, complete } = evaluation;
-  const [outcome, setOutcome] = useState(null);
-
-  async function confirm() {
-    setOutcome("saving");
-    try {
-      await onComplete();
-    } catch {
-      setOutcome("failed");
-    }
-  }
-
-  const footer = (
-    <>
-      {outcome === "failed" && (
-        <Notice
-          tone="red"
-          title="Not completed"
-          message="Your answers are safe. The phone may be full. Try again."
-        />
-      )}
-      {!complete && (
-        <Text variant="caption" tone="red" numberOfLines={2}>
-          {missingWords(missing)}
-        </Text>
-      )}
-      <View className="flex-row gap-2">
-        <Button
-          tall
-          guarded
-          title="Back"
-          variant="quiet"
-          className="flex-1"
-          disabled={run.stepsBefore === 0}
-          onPress={actions.back}
-        />
-        <Button
-          guarded
-          title="Complete"
-          icon={Check}
-          className="flex-[2]"
-          disabled={!complete}
-          accessibilityHint={complete ? undefined : missingWords(missing)}
-          busy={outcome === "saving"}
-          onPress={confirm}
-        />
-      </View>
-    </>
+export default function Summary({ run: { evaluation, actions } }) {
+  const { flags, complete } = evaluation;
+  // The verdict, the flags and Complete are painted first, and the answers just after.
+  const cards = useDeferredValue(
+    useMemo(() => cardsOf(evaluation), [evaluation]),
+    NO_CARDS,
   );
   const top = (
     <View className="gap-3">
       <Text role="heading" variant="heading">
-        {title}
+        {complete ? "Ready to complete" : "Not finished yet"}
       </Text>
       {complete && <CompletionTime />}
-      {flags.length > 0 && <Flags flags={flags} onOpen={actions.open} />}
+      {flags.length > 0 && (
+        <Flags items={evaluation.asked} onOpen={actions.open} />
+      )}
     </View>
   );
   return (
-    <Screen {...header} scroll={false} footer={footer}>
-      <FlatList
-        data={cardsOf(evaluation)}
-        initialNumToRender={1}
-        contentContainerStyle={{ padding: 16, gap: 16 }}
-        ListHeaderComponent={top}
-        renderItem={({ item: { key, ...card } }) => (
-          <AnswerCard key={key} {...card} actions={actions} />
-        )}
-      />
-    </Screen>
+    <FlatList
+      data={cards}
+      initialNumToRender={1}
+      contentContainerStyle={{ padding: 16, gap: 16 }}
+      ListHeaderComponent={top}
+      renderItem={({ item: { key, ...card } }) => (
+        <AnswerCard key={key} {...card} actions={actions} />
+      )}
+    />
   );
 }

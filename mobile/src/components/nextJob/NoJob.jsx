@@ -2,6 +2,7 @@ import { useState } from "react";
 import Button from "../Button";
 import EmptyState from "../EmptyState";
 import {
+  Building,
   CalendarDays,
   CircleCheck,
   Download,
@@ -16,7 +17,7 @@ function tally(done) {
   return skipped > 0 ? `${completed}, ${skipped} skipped.` : `${completed}.`;
 }
 
-function wordsFor({ downloaded, done }) {
+function wordsFor({ downloaded, done }, isOffice) {
   if (done.length > 0) {
     return {
       icon: CircleCheck,
@@ -35,11 +36,14 @@ function wordsFor({ downloaded, done }) {
   return {
     icon: CalendarDays,
     title: "No jobs assigned today",
-    message: "Jobs show here as soon as they are assigned to you.",
+    message: isOffice
+      ? "Your own stops show here. The crew's are planned and reviewed in Office."
+      : "Jobs show here as soon as they are assigned to you.",
   };
 }
 
-export default function NoJob({ day, unreachable, onRefresh }) {
+/** `onOpenOffice` is given for owners and dispatchers. */
+export default function NoJob({ day, unreachable, onRefresh, onOpenOffice }) {
   const [refresh, setRefresh] = useState(null);
   async function refreshNow() {
     setRefresh("running");
@@ -47,12 +51,15 @@ export default function NoJob({ day, unreachable, onRefresh }) {
     setRefresh("tried");
   }
   return (
-    <EmptyState {...wordsFor(day)}>
+    <EmptyState {...wordsFor(day, Boolean(onOpenOffice))}>
+      {onOpenOffice && (
+        <Button title="Go to Office" icon={Building} onPress={onOpenOffice} />
+      )}
       <Button
         tall
         title="Refresh"
         icon={RefreshCw}
-        variant={day.done.length > 0 ? "quiet" : "main"}
+        variant={onOpenOffice || day.done.length > 0 ? "quiet" : "main"}
         busy={refresh === "running"}
         onPress={refreshNow}
       />

@@ -76,7 +76,10 @@ export function createRun({ record, progress, storage }) {
     try {
       return await pad.draw();
     } catch {
-      throw new Refusal("no_picture", "The signature is still here.");
+      throw new Refusal(
+        "no_picture",
+        "Your signature is still here. Try again.",
+      );
     }
   }
 
@@ -150,6 +153,10 @@ export function createRun({ record, progress, storage }) {
     openSettings,
     photoUri: storage.photoUri,
     settle: inTurn(settle, { anyStep: true }),
+    /** Saves the open step, and tells whether leaving now would lose nothing. */
+    prepareToLeave: inTurn(() => settle().then(() => !get().failure), {
+      anyStep: true,
+    }),
     answer: inTurn(answer),
     clear: inTurn(() => commit(writes.clearAnswer)),
     /** `change` gets the list as it is in its turn, so two quick taps both count. */

@@ -4,9 +4,8 @@ import Icon from "../../Icon";
 import { Check, X } from "../../icons";
 import Text from "../../Text";
 import Touchable from "../../Touchable";
-import PreviousValues from "../PreviousValues";
-import ProblemNotice from "../ProblemNotice";
-import StepTitle from "../StepTitle";
+import Question from "../Question";
+import useIsRoomy from "../useIsRoomy";
 
 const ANSWERS = [
   { value: false, word: "No", icon: X },
@@ -16,13 +15,10 @@ const UNCHOSEN = { ground: "bg-card", border: "border-outline", ink: "ink" };
 
 export default function CheckStep({ item, actions }) {
   const chosenTone = item.problem ? tones.amber : tones.dark;
+  const height = useIsRoomy() ? "h-72" : "h-52";
   return (
     <>
-      <View className="grow gap-2">
-        <StepTitle item={item} />
-        <PreviousValues item={item} />
-      </View>
-      {item.problem && <ProblemNotice />}
+      <Question item={item} />
       <View
         role="radiogroup"
         aria-label={item.title}
@@ -38,7 +34,7 @@ export default function CheckStep({ item, actions }) {
               role="radio"
               label={word}
               checked={chosen}
-              className={`h-44 flex-1 items-center justify-center gap-2 rounded-card border-2 ${ground} ${border}`}
+              className={`${height} flex-1 items-center justify-center gap-2 rounded-card border-2 ${ground} ${border}`}
               onPress={() =>
                 actions.answer({ boolValue: value }, { movesOn: true })
               }

@@ -1,8 +1,5 @@
-import { View } from "react-native";
 import Choice from "../../Choice";
-import PreviousValues from "../PreviousValues";
-import ProblemNotice from "../ProblemNotice";
-import StepTitle from "../StepTitle";
+import Question from "../Question";
 
 export default function ChoiceStep({ item, actions }) {
   const { step, value } = item;
@@ -18,11 +15,7 @@ export default function ChoiceStep({ item, actions }) {
   }
   return (
     <>
-      <View className="grow gap-2">
-        <StepTitle item={item} />
-        <PreviousValues item={item} />
-      </View>
-      {item.problem && <ProblemNotice />}
+      <Question item={item} />
       <Choice
         guarded
         className="pb-1"

@@ -82,13 +82,14 @@ export default function MaterialsStep({ item, draft, failure, actions }) {
           {item.needs}
         </Text>
       )}
-      <View className="grow justify-end gap-2 py-1">
+      <View className="grow flex-row items-end gap-2 py-1">
         {rows.length < LIMITS.materialsPerStep && (
           <Button
             tall
             guarded
             title="Add a product"
-            icon={Plus}
+            icon={rows.length > 0 ? Plus : undefined}
+            className="shrink grow"
             variant="quiet"
             onPress={() => actions.editDraft(newForm(item.step))}
           />
@@ -98,8 +99,8 @@ export default function MaterialsStep({ item, draft, failure, actions }) {
             tall
             guarded
             title="None used"
-            icon={item.result?.boolValue === false ? Check : undefined}
             variant={item.result?.boolValue === false ? "main" : "quiet"}
+            className="shrink grow"
             onPress={() =>
               actions.answer({ boolValue: false }, { movesOn: true })
             }

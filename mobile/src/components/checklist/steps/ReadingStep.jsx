@@ -1,18 +1,15 @@
 import { parseReading } from "@rules";
-import { View, useWindowDimensions } from "react-native";
 import NumberDisplay from "../NumberDisplay";
 import NumberPad from "../NumberPad";
-import PreviousValues from "../PreviousValues";
+import Question from "../Question";
 import QuickPicks from "../QuickPicks";
 import { readingWords } from "../readingWords";
-import StepTitle from "../StepTitle";
 import useHardwareKeys from "../useHardwareKeys";
-
-const ROOMY_FROM = 800;
+import useIsRoomy from "../useIsRoomy";
 
 export default function ReadingStep({ item, draft, error, actions }) {
   const { step, range } = item;
-  const isRoomy = useWindowDimensions().height >= ROOMY_FROM;
+  const isRoomy = useIsRoomy();
   const hasPicks = step.picks.length > 0;
   const text = draft?.text ?? String(item.value ?? "");
   const { value } = parseReading(text);
@@ -22,10 +19,7 @@ export default function ReadingStep({ item, draft, error, actions }) {
 
   return (
     <>
-      <View className="grow gap-1">
-        <StepTitle item={item} cramped={hasPicks && !isRoomy} />
-        <PreviousValues item={item} />
-      </View>
+      <Question item={item} cramped={hasPicks && !isRoomy} />
       <NumberDisplay
         label="Reading"
         {...{ text, error }}

@@ -1,0 +1,181 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { templateContentSchema } from "@rules";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
+import { BackHandler, Platform } from "react-native";
+import Svg from "react-native-svg";
+import { useStore } from "zustand";
+import AppFrame from "@/components/AppFrame";
+import Runner from "@/components/checklist/Runner";
+import { createRun } from "@/stores/run/createRun";
+import { useBounceSpot } from "@/utils/bounce";
+import log from "@/utils/log";
+
+jest.mock("@/stores/session", () => ({ session: {} }));
+
+const PNG_HEADER = "iVBORw0KGgoAAAANSUhEUgAAAUAAAADA";
+const reading = (label) => ({ type: "reading", label, picks: [7.4] });
+const SKIMMED = { type: "check", label: "Skimmed" };
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(log, "error").mockImplementation(() => {});
+});
+afterEach(() => jest.restoreAllMocks());
+
+const Live = ({ store, onLeave }) => (
+  <Runner run={useStore(store)} title="Ada Marsh" onLeave={onLeave} />
+);
+
+/** The runner on a `disk` that can be full, or wait for a promise. */
+function showRunner(...steps) {
+  const disk = { saved: [], isFull: false, busy: null };
+  async function save(slot, fields) {
+    await disk.busy;
+    if (disk.isFull) throw new Error("Disk full");
+    disk.saved.push(fields);
+    return { id: randomUUID(), ...slot, ...fields };
+  }
+  const storage = {
+    saveAnswer: save,
+    async saveSignature(slot, signature) {
+      const row = await save(slot, signature);
+      return { results: [row], photos: [row] };
+    },
+    saveProgress: async () => {},
+    photoUri: async () => null,
+  };
+  const template = templateContentSchema.parse({
+    name: "Pool check",
+    steps: steps.map((step) => ({ id: randomUUID(), ...step })),
+  });
+  const record = { template, results: [], photos: [], date: "2027-03-10" };
+  const store = createRun({ record, storage });
+  const onLeave = jest.fn();
+  render(
+    <AppFrame sunMode>
+      <NavigationContainer>
+        <Live {...{ store, onLeave }} />
+      </NavigationContainer>
+    </AppFrame>,
+  );
+  return { disk, onLeave, actions: store.getState().actions };
+}
+
+const passTime = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function tap(name, role = "button") {
+  act(() => useBounceSpot.setState({ spot: null }));
+  fireEvent.press(screen.getByRole(role, { name }));
+  await passTime();
+}
+
+function holdWrites(disk) {
+  let release;
+  disk.busy = new Promise((resolve) => (release = resolve));
+  return () => {
+    release();
+    return passTime();
+  };
+}
+
+const numbersOn = (disk) => disk.saved.map((row) => row.numberValue);
+
+test("a digit typed while Next is saving belongs to the step that follows", async () => {
+  const { disk } = showRunner(reading("pH"), reading("Chlorine"));
+  await tap("7");
+  const release = holdWrites(disk);
+  await tap("Next");
+  await tap("3");
+  await release();
+  await tap("Next");
+  expect(numbersOn(disk)).toEqual([7, 3]);
+});
+
+test("trying again after a failed pick saves the pick, not the digits typed before it", async () => {
+  const { disk } = showRunner(reading("pH"));
+  await tap("9");
+  disk.isFull = true;
+  await tap("7.4", "radio");
+  expect(screen.getByText("Not saved")).toBeOnTheScreen();
+  disk.isFull = false;
+  await tap("Try again");
+  expect(numbersOn(disk)).toEqual([7.4]);
+  expect(screen.queryByText("Not saved")).toBeNull();
+});
+
+test("Android's Back saves the typed number, and then leaves", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  const { disk, onLeave } = showRunner(reading("pH"));
+  await tap("7");
+  const release = holdWrites(disk);
+  // As on a phone, the listeners are asked until one takes the press.
+  const isTaken = listen.mock.calls.some(([, listener]) => listener());
+  await passTime();
+  expect([isTaken, onLeave.mock.calls.length]).toEqual([true, 0]);
+  await release();
+  expect(numbersOn(disk)).toEqual([7]);
+  expect(onLeave).toHaveBeenCalledTimes(1);
+});
+
+describe("leaving a step that can't be saved asks first", () => {
+  const question = () => screen.queryByText("This step is not saved");
+
+  test("and Stay keeps the answer for another try", async () => {
+    const { disk, onLeave } = showRunner(SKIMMED);
+    disk.isFull = true;
+    await tap("Yes", "radio");
+    await tap("Leave the checklist");
+    await tap("Stay");
+    expect(onLeave).not.toHaveBeenCalled();
+
+    disk.isFull = false;
+    await tap("Leave the checklist");
+    expect(disk.saved).toMatchObject([{ boolValue: true }]);
+    expect([question(), onLeave.mock.calls.length]).toEqual([null, 1]);
+  });
+
+  test("also when the write fails after the tap to leave", async () => {
+    const { disk, onLeave } = showRunner(SKIMMED);
+    const release = holdWrites(disk);
+    await tap("Yes", "radio");
+    await tap("Leave the checklist");
+    disk.isFull = true;
+    await release();
+    expect(question()).toBeOnTheScreen();
+    expect(onLeave).not.toHaveBeenCalled();
+  });
+
+  test("also for a typed note, and Leave anyway goes", async () => {
+    const { disk, onLeave } = showRunner({ type: "note", label: "Notes" });
+    fireEvent.changeText(screen.getByPlaceholderText("Type here"), "Noisy");
+    disk.isFull = true;
+    await tap("Leave the checklist");
+    expect(onLeave).not.toHaveBeenCalled();
+    await tap("Leave anyway");
+    expect(onLeave).toHaveBeenCalledTimes(1);
+  });
+});
+
+test.each([
+  ["fails", (done) => done("not a picture!")],
+  ["never answers", () => {}],
+])("when drawing a signature %s, Try again draws it anew", async (_, fault) => {
+  const { disk, actions } = showRunner({ type: "signature", label: "Sign" });
+  act(() => actions.editDraft({ strokes: ["M0 0L90 40"], name: "Ada" }));
+  const pad = screen
+    .UNSAFE_getAllByType(Svg)
+    .find(({ props }) => props.width === "100%").instance;
+  pad.toDataURL = fault;
+  await tap("Next");
+  await passTime(10_000);
+  expect(screen.getByText(/signature is still here/)).toBeOnTheScreen();
+  expect(disk.saved).toEqual([]);
+
+  pad.toDataURL = (done) => done(PNG_HEADER);
+  await tap("Try again");
+  expect(disk.saved).toMatchObject([
+    { base64: PNG_HEADER, width: 320, height: 192, signerName: "Ada" },
+  ]);
+});
