@@ -6,7 +6,7 @@ import {
   pinSite,
 } from "../../queries/addresses.js";
 import { inRevision } from "../../queries/revisions.js";
-import { fitsRow, streetsIn } from "./typedAddress.js";
+import { rowTestOf, streetsIn } from "./typedAddress.js";
 
 // About 200 m: the doors of one block of flats, or one house from two sources.
 const SAME_PLACE_DEGREES = 0.002;
@@ -30,8 +30,12 @@ const isSameComplex = (one, other) =>
 export async function findPin(db, address) {
   const streets = new Map(streetsIn(address).map((each) => [each.house, each]));
   if (streets.size === 0) return null;
-  const rows = (await addressesOfHouses(db, [...streets.keys()])).filter(
-    (row) => fitsRow(streets.get(row.house), row),
+  const candidates = await addressesOfHouses(db, [...streets.keys()]);
+  const houses = new Set(candidates.map(({ house }) => house));
+  const rows = [...houses].flatMap((house) =>
+    candidates
+      .filter((row) => row.house === house)
+      .filter(rowTestOf(streets.get(house))),
   );
   const door =
     rows.find((row) => row.unit === streets.get(row.house).unit) ??

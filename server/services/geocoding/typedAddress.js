@@ -60,16 +60,6 @@ export function streetsIn(address) {
   return streets;
 }
 
-const isPostcode = (words, row) =>
-  row.postcode
-    ? postcodeKey(textsOf(words)) === row.postcode
-    : words.length === 1 && /^\d{5}(-\d{4})?$/.test(words[0].text);
-
-const isRegion = (words, row) =>
-  row.region
-    ? regionKey(textsOf(words)) === row.region
-    : STATES.has(textsOf(words).join(" "));
-
 /** Whether words that nothing confirms could be the end of a longer street. */
 function mayBeStreet(words) {
   const comma = words.findIndex((word) => word.afterComma);
@@ -81,43 +71,73 @@ function mayBeStreet(words) {
   );
 }
 
-function agrees({ town, region, postcode }, row) {
-  const named = (words) => words.length > 0;
-  if (named(postcode) && !isPostcode(postcode, row)) return false;
-  if (named(region) && !isRegion(region, row)) return false;
-  if (named(town) && row.town) {
-    return !hasComma(town) && townKey(textsOf(town)) === row.town;
-  }
-  // What the table lacks is taken on trust only when the postcode agrees.
-  if (named(postcode)) return Boolean(row.postcode) && !mayBeStreet(town);
-  if (named(town)) return false;
-  return !named(region) || (Boolean(row.region) && !mayBeStreet(region));
-}
+// What a row is compared with. A part that was not typed is null.
+const townOf = (words) => ({
+  key: hasComma(words) ? null : townKey(textsOf(words)),
+  mayBeStreet: mayBeStreet(words),
+});
 
-/** Whether every word after the street is the row's town, region or postcode. */
-function namesPlace(words, row) {
+const regionOf = (words) => ({
+  key: regionKey(textsOf(words)),
+  isState: STATES.has(textsOf(words).join(" ")),
+  mayBeStreet: mayBeStreet(words),
+});
+
+const postcodeOf = (words) => ({
+  key: postcodeKey(textsOf(words)),
+  isZip: words.length === 1 && /^\d{5}(-\d{4})?$/.test(words[0].text),
+});
+
+/** Each way to take all of the words as a town, a region and a postcode. */
+function placesIn(words) {
+  const part = (read, start, end) =>
+    start < end ? read(words.slice(start, end)) : null;
+  const places = [];
   for (let codeWords = 0; codeWords <= 2; codeWords++) {
     for (let regionWords = 0; regionWords <= LONGEST_REGION; regionWords++) {
       const regionEnd = words.length - codeWords;
       const townEnd = regionEnd - regionWords;
-      const parts = {
-        town: words.slice(0, townEnd),
-        region: words.slice(townEnd, regionEnd),
-        postcode: words.slice(regionEnd),
-      };
-      if (townEnd >= 0 && agrees(parts, row)) return true;
+      if (townEnd < 0) continue;
+      places.push({
+        town: part(townOf, 0, townEnd),
+        region: part(regionOf, townEnd, regionEnd),
+        postcode: part(postcodeOf, regionEnd, words.length),
+      });
     }
   }
-  return false;
+  return places;
 }
 
-/** A unit with no "Apt" or "#" before it counts only if it is the row's own. */
-export function fitsRow({ rest }, row) {
-  const startsWithUnit = (length) =>
-    row.unit && unitKey(textsOf(rest.slice(0, length))) === row.unit;
-  return [0, 1, 2].some(
-    (length) =>
-      (length === 0 || startsWithUnit(length)) &&
-      namesPlace(rest.slice(length), row),
-  );
+const isPostcode = ({ key, isZip }, row) =>
+  row.postcode ? key === row.postcode : isZip;
+
+const isRegion = ({ key, isState }, row) =>
+  row.region ? key === row.region : isState;
+
+function agrees({ town, region, postcode }, row) {
+  if (postcode && !isPostcode(postcode, row)) return false;
+  if (region && !isRegion(region, row)) return false;
+  if (town && row.town) return town.key === row.town;
+  // What the table lacks is taken on trust only when the postcode agrees.
+  if (postcode) return Boolean(row.postcode) && !town?.mayBeStreet;
+  if (town) return false;
+  return !region || (Boolean(row.region) && !region.mayBeStreet);
+}
+
+/**
+ * Gives a test of whether the words after a street name a row's place. They are
+ * read once, as a common street or a large complex has thousands of rows.
+ * A unit with no "Apt" or "#" before it counts only if it is the row's own.
+ */
+export function rowTestOf({ rest }) {
+  const readings = [0, 1, 2].map((length) => ({
+    unit: length > 0 ? unitKey(textsOf(rest.slice(0, length))) : null,
+    places: placesIn(rest.slice(length)),
+  }));
+  return (row) =>
+    readings.some(
+      ({ unit, places }) =>
+        (unit === null || (unit !== "" && unit === row.unit)) &&
+        places.some((place) => agrees(place, row)),
+    );
 }
