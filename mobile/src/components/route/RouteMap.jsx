@@ -1,17 +1,14 @@
-import { isFinished } from "@rules";
 import { useState } from "react";
 import { View } from "react-native";
 import { sizes } from "@/styles/metrics";
-import { groupPins, viewOf } from "@/utils/mapView";
+import { groupPins, sketchOf, streetPoints, viewOf } from "@/utils/mapView";
 import Card from "../Card";
+import Text from "../Text";
 import Sketch from "./Sketch";
 import StreetMap from "./StreetMap";
 
 const HEIGHT = 232;
 const MARGIN = 38;
-
-// A shared pin shows its first stop, which should be the one that matters now.
-const urgency = ({ isNext, job }) => (isNext ? 0 : isFinished(job) ? 2 : 1);
 
 /**
  * Every stop has a pin. With a `styleUrl`, Mapbox's streets replace the sketch
@@ -29,13 +26,10 @@ export default function RouteMap({ stops, styleUrl, online, onPress }) {
     setStreets((now) => (now.state === "loading" ? { ...now, state } : now));
 
   const box = { width, height: HEIGHT, margin: MARGIN };
-  const view = viewOf(
-    stops.map(({ site }) => site),
-    box,
-  );
-  const byUrgency = [...stops].sort((a, b) => urgency(a) - urgency(b));
+  const sites = stops.map(({ site }) => site);
+  const sketch = sketchOf(sites, box);
   const pinsAt = (zoom) =>
-    groupPins(byUrgency, { ...view, zoom }, sizes.target);
+    groupPins(stops, streetPoints(sites, zoom), sizes.target);
   const isMeasured = width > 2 * MARGIN;
   const showsStreets = Boolean(styleUrl) && streets.state === "shown";
 
@@ -53,7 +47,7 @@ export default function RouteMap({ stops, styleUrl, online, onPress }) {
         {isMeasured && styleUrl && streets.state !== "failed" && (
           <StreetMap
             styleUrl={styleUrl}
-            view={view}
+            view={viewOf(sites, box)}
             pinsAt={showsStreets ? pinsAt : () => []}
             onPress={onPress}
             onLoaded={settle("shown")}
@@ -63,13 +57,18 @@ export default function RouteMap({ stops, styleUrl, online, onPress }) {
         {isMeasured && !showsStreets && (
           <Sketch
             stops={stops}
-            pins={pinsAt(view.zoom)}
+            pins={groupPins(stops, sketch.points, sizes.target)}
             box={box}
             pinSize={sizes.target}
             onPress={onPress}
           />
         )}
       </View>
+      {!showsStreets && !sketch.toScale && (
+        <Text variant="small" tone="soft" className="py-1 text-center">
+          Long drives are drawn shorter
+        </Text>
+      )}
     </Card>
   );
 }

@@ -17,14 +17,16 @@ const gridPath = ({ width, height }) =>
 /** The stops in their relative places, north up, for when there are no streets to show. */
 export default function Sketch({ stops, pins, box, pinSize, onPress }) {
   const palette = usePalette();
-  const placeOf = ({ x, y }) => [box.width / 2 + x, box.height / 2 + y];
   const pinOf = (stop) => pins.find((pin) => pin.stops.includes(stop));
   return (
     <View className="absolute inset-0 bg-card">
       <Svg aria-hidden width={box.width} height={box.height}>
         <Path d={gridPath(box)} stroke={palette.quiet} strokeWidth={1} />
         <Polyline
-          points={stops.map((stop) => placeOf(pinOf(stop)).join()).join(" ")}
+          points={stops
+            .map(pinOf)
+            .map(({ x, y }) => `${x},${y}`)
+            .join(" ")}
           fill="none"
           stroke={palette.soft}
           strokeWidth={4}
@@ -32,18 +34,15 @@ export default function Sketch({ stops, pins, box, pinSize, onPress }) {
           strokeLinecap="round"
         />
       </Svg>
-      {pins.map((pin) => {
-        const [left, top] = placeOf(pin).map((at) => at - pinSize / 2);
-        return (
-          <View
-            key={pin.stops[0].job.id}
-            className="absolute"
-            style={{ left, top }}
-          >
-            <Pin stops={pin.stops} onPress={() => onPress(pin.stops)} />
-          </View>
-        );
-      })}
+      {pins.map((pin) => (
+        <View
+          key={pin.stops[0].job.id}
+          className="absolute"
+          style={{ left: pin.x - pinSize / 2, top: pin.y - pinSize / 2 }}
+        >
+          <Pin stops={pin.stops} onPress={() => onPress(pin.stops)} />
+        </View>
+      ))}
     </View>
   );
 }
