@@ -56,7 +56,7 @@ test("a refused note shows Error, can be read after a pull, and goes only when c
   await phone.see("Pulled Later");
 
   await phone.tap("Error");
-  await phone.see(/^The server refused this\. .*no such step/);
+  await phone.see(/^Not accepted\. It does not fit the checklist/);
   await phone.tap("Discard Answer: Notes");
   await phone.tap("Keep it");
   await phone.see(NOTE);
@@ -98,7 +98,7 @@ test("a job moved mid-visit is flagged on both sides, and is finished from Sync 
   ]);
   await phone.tap("Pending (1)");
   await phone.goOnline();
-  await phone.see(/moved to another worker.*Your work still counts/);
+  await phone.see(/moved to another worker.*The work still counts/);
 
   await phone.tap("Finish checklist");
   await list.write("Notes", NOTE);

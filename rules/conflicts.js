@@ -9,6 +9,23 @@ export const CONFLICTS = {
   after_completion: "An answer was changed after the job was completed.",
 };
 
+const KEPT_ASIDE =
+  "The work is kept for the office to read, but does not change the job.";
+
+const OUTCOMES = {
+  reassigned: "The work still counts, and the office can see who did it.",
+  reopened: KEPT_ASIDE,
+  already_finished: "Both visits are kept for the office to read.",
+  site_changed: "The work is filed under the site that was visited.",
+  job_deleted: "The work is kept for the office to read.",
+  member_removed: KEPT_ASIDE,
+  after_completion: "The record stands, and the new answer is kept beside it.",
+};
+
+/** A conflict's cause and what became of the work. Both sides read the same. */
+export const describeConflict = (code) =>
+  code in CONFLICTS ? `${CONFLICTS[code]} ${OUTCOMES[code]}` : null;
+
 /** The office changed the job too, and both changes fit. Nothing is flagged. */
 export const MERGED = "merged";
 

@@ -31,6 +31,9 @@ import {
 const noticesOn = async (phone) =>
   (await phone.read(syncNotices)).map(({ code }) => code);
 
+const wordsOn = async (phone) =>
+  (await phone.read(syncNotices)).map(({ message }) => message).join("\n");
+
 const next = (phone) => phone.read(nextJob, { date: phone.today() });
 
 async function officeView(crew, { id }) {
@@ -78,6 +81,10 @@ test("a completion from before a reopen is evidence, and the job stays open", as
   const office = await officeView(crew, visit);
   assert.deepEqual([office.job.status, office.answers], ["scheduled", 3]);
   assert.deepEqual(await noticesOn(phone), ["reopened"]);
+  assert.match(
+    await wordsOn(phone),
+    /reopened the job.*does not change the job/,
+  );
   const stop = await next(phone);
   assert.deepEqual([stop.job.run, stop.visit], [2, null]);
   const earlier = await phone.read(loadVisit, { visitId: visit.id });
@@ -98,6 +105,7 @@ test("with two people on one job the status only rises, and both visits are kept
     ["completed", "skipped"],
   );
   assert.deepEqual(await noticesOn(phone), ["already_finished"]);
+  assert.match(await wordsOn(phone), /another phone.*Both visits are kept/);
   assert.equal((await rowsOf(phone, "jobs"))[0].status, "completed");
 });
 
@@ -111,6 +119,7 @@ test("a job reassigned mid-visit can be finished, is flagged on both sides, then
 
   assert.equal(await next(phone), null);
   assert.deepEqual(await noticesOn(phone), ["withdrawn"]);
+  assert.match(await wordsOn(phone), /no longer on your route.*kept and sent/);
   const [open] = await phone.read(openVisits);
   assert.equal(open.customer.name, "Ada Marsh");
 
@@ -127,6 +136,7 @@ test("a job reassigned mid-visit can be finished, is flagged on both sides, then
     [notice.code, notice.customerName, others],
     ["reassigned", "Ada Marsh", []],
   );
+  assert.match(notice.message, /another worker.*still counts/);
   for (const table of ["jobs", "results", "customers", "sites", "templates"]) {
     assert.deepEqual(await rowsOf(phone, table), [], table);
   }
@@ -148,6 +158,7 @@ test("a job with unsent work is kept when it leaves the view, and one without is
   crew.faults.clear();
   await phone.sync();
   assert.deepEqual(await noticesOn(phone), ["job_deleted"]);
+  assert.match(await wordsOn(phone), /deleted the job.*work is kept/);
   assert.equal((await officeView(crew, visit)).answers, 3);
 });
 
@@ -159,6 +170,10 @@ test("work is filed under the site that was visited", async (t) => {
   await phone.sync();
   assert.equal((await officeView(crew, visit)).visit.siteId, job.siteId);
   assert.deepEqual(await noticesOn(phone), ["site_changed"]);
+  assert.match(
+    await wordsOn(phone),
+    /changed the job's site.*site that was visited/,
+  );
   const shown = await phone.read(loadVisit, { visitId: visit.id });
   assert.equal(shown.customer.name, "Ada Marsh");
 });

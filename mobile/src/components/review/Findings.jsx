@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { CONFLICTS, recordPhotos } from "@rules";
+import { describeConflict, recordPhotos } from "@rules";
 import Button from "../Button";
 import { CloudUpload, RefreshCw, SkipForward } from "../icons";
 import Notice from "../Notice";
@@ -61,7 +61,7 @@ export default function Findings({ visit, evaluation, onRefresh }) {
       <ListNotice
         tone="red"
         title="Conflict"
-        lines={visit.conflicts.map((code) => CONFLICTS[code])}
+        lines={visit.conflicts.map(describeConflict)}
       />
       {visit.status === "skipped" && (
         <Notice

@@ -2,11 +2,13 @@ import { View } from "react-native";
 import Button from "../Button";
 import { Trash } from "../icons";
 import Text from "../Text";
+import { refusalWords } from "./problemWords";
 import { contentOf, kindOf } from "./queueWords";
 
 export default function RefusedItem({ item, onDiscard }) {
   const title = [kindOf(item), item.step?.label].filter(Boolean).join(": ");
   const content = contentOf(item);
+  const { cause, detail } = refusalWords(item);
   return (
     <View className="gap-2 border-t border-divider pt-3">
       <Text variant="strong">{title}</Text>
@@ -15,7 +17,11 @@ export default function RefusedItem({ item, onDiscard }) {
           <Text selectable>{content}</Text>
         </View>
       ) : null}
-      <Text tone="red">The server refused this. {item.lastError}</Text>
+      <Text tone="red">Not accepted. {cause}</Text>
+      <Text variant="small" tone="soft">
+        Tell the office, and tap Retry once it is put right.
+        {detail && `\nFor whoever runs your server: ${detail}`}
+      </Text>
       <Button
         title="Discard"
         label={`Discard ${title}`}

@@ -4,6 +4,7 @@ import Card from "../Card";
 import { CloudUpload } from "../icons";
 import StatusPill from "../StatusPill";
 import Text from "../Text";
+import { delayWords } from "./problemWords";
 import { summaryOf, titleOf } from "./queueWords";
 import RefusedItem from "./RefusedItem";
 
@@ -17,8 +18,7 @@ function Waiting({ items }) {
       <Text>{summaryOf(items)}</Text>
       {stuck && (
         <Text variant="small" tone={stuck.failed ? "red" : "soft"}>
-          Tried {stuck.attempts === 1 ? "once" : `${stuck.attempts} times`}.{" "}
-          {stuck.lastError}
+          {delayWords(stuck)}
         </Text>
       )}
     </View>

@@ -26,7 +26,12 @@ async function dropWithdrawnJobs(tx) {
   }
   for (const job of withdrawn) {
     if (!held.has(job.id) || job.noticed) continue;
-    await addNotice(tx, { jobId: job.id, code: "withdrawn" });
+    await addNotice(tx, {
+      jobId: job.id,
+      code: "withdrawn",
+      message:
+        "This job is no longer on your route. Your work on it is kept and sent.",
+    });
     await tx.put("jobs", { ...job, noticed: true });
   }
 }

@@ -1,11 +1,5 @@
-import { CONFLICTS } from "../../../../rules/index.js";
+import { describeConflict } from "../../../../rules/index.js";
 import { jobStop } from "./queries/stops.js";
-
-const MESSAGES = {
-  ...CONFLICTS,
-  withdrawn:
-    "This job is no longer on your route. Your work on it is kept and sent.",
-};
 
 /** One for each job and cause. It names the customer, as the job may soon go. */
 export async function addNotice(tx, { jobId, code, message }) {
@@ -21,7 +15,7 @@ export async function addNotice(tx, { jobId, code, message }) {
     id,
     jobId,
     code,
-    message: MESSAGES[code] ?? message,
+    message: describeConflict(code) ?? message,
     customerName: stop?.customer?.name ?? null,
     at: tx.now(),
   });
