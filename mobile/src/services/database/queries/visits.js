@@ -98,10 +98,6 @@ export const finishedVisits = (tx, { limit = PAGE } = {}) =>
     limit,
   ]);
 
-/** Everyone's visits to a job, the latest run first. */
-export const visitsOfJob = (tx, { jobId }) =>
-  visitsWhere(tx, "jobId = ? ORDER BY run DESC, finishedAt DESC", [jobId]);
-
 /** This user's visits in progress, those whose job has been withdrawn included. */
 export const openVisits = (tx) =>
   visitsWhere(tx, "userId = ? AND status = 'started' ORDER BY seq", [

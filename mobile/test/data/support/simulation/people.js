@@ -130,9 +130,9 @@ export async function officeWork(world, phone) {
   async function review() {
     const job = await chooseJob(world, phone, isFinished);
     const visits = job
-      ? await phone.read(data.visitsOfJob, { jobId: job.id })
+      ? await phone.read((tx) => tx.list("visits", "WHERE jobId = ?", [job.id]))
       : [];
-    const visitId = visits.find(({ visit }) => visit.isRecord)?.visit.id;
+    const visitId = visits.find(({ isRecord }) => isRecord)?.id;
     if (visitId) await run(data.markReviewed, { visitId });
   }
   const removal = dice.pick([
