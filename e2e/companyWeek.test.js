@@ -71,8 +71,11 @@ test("a company's week loses nothing, and nothing is entered twice", async (t) =
       await desk.tap("Add job");
       if (at === 0) await office.choose("Worker", "Walt Worker");
       await office.row("Site:").tap();
+      await desk.field("Search customers").fill(name);
+      await desk.see("No match");
       await desk.tap("Add a customer");
-      await office.saveCustomer(name, `${at + 1} Heron Way`);
+      await desk.field("Address").fill(`${at + 1} Heron Way`);
+      await desk.tap("Save customer");
       await office.row(`Site: ${name}`).waitFor();
       await desk.tap("Schedule job");
       await office.row(`${at + 1} ${name}`).waitFor();

@@ -70,9 +70,16 @@ export const jobFormSchema = ({ today, heldDate }) =>
 
 const move = z.object({ assigneeId: uuid.nullable(), date: day.nullable() });
 
-export const moveFormSchema = ({ today }) =>
+function moveTargetProblem({ assigneeId, date }, needsWorker) {
+  if (assigneeId) return null;
+  if (needsWorker) return "Choose a worker. The earlier one has left";
+  return !date && "Choose a worker, a day or both";
+}
+
+/** With `needsWorker`, a stop belongs to someone who is no longer a member. */
+export const moveFormSchema = ({ today, needsWorker }) =>
   refined(move, ({ assigneeId, date }) => ({
-    assigneeId: !assigneeId && !date && "Choose a worker, a day or both",
+    assigneeId: moveTargetProblem({ assigneeId, date }, needsWorker),
     date: date && planningDayProblem(date, today),
   }));
 

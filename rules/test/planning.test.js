@@ -66,6 +66,9 @@ test("a move names a worker, a day or both", () => {
   assert.equal(allows({ assigneeId: null, date: NEXT_MONDAY }), true);
   assert.equal(allows({ assigneeId: null, date: null }), false);
   assert.equal(allows({ assigneeId, date: dayAfter(MONDAY, 61) }), false);
+  const orphaned = moveFormSchema({ today: MONDAY, needsWorker: true });
+  const { error } = orphaned.safeParse({ assigneeId: null, date: NEXT_MONDAY });
+  assert.match(error.issues[0].message, /^Choose a worker\./);
 });
 
 test("a week is copied by whole weeks, and only forward", () => {

@@ -1,6 +1,7 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import {
   customerWithSites,
+  loadSearchIndex,
   saveCustomer as saveCustomerRow,
   saveSite as saveSiteRow,
   searchCustomers,
@@ -14,21 +15,31 @@ import {
   scheduledJobsAt,
   siteById,
 } from "@/services/database/queries/planning";
-import { run, useLiveQuery } from "./data";
+import { read, run, useLiveQuery } from "./data";
 
 const FIRST_PAGE = 30;
 
-/** `{text, setText, customers, loading, error, hasMore, showMore}` */
+/**
+ * `{text, setText, customers, loading, error, hasMore, showMore}`, and the text
+ * again as `unmatched` when it finds nobody.
+ */
 export function useCustomerSearch() {
   const [input, setInput] = useState({ text: "", limit: FIRST_PAGE });
   const { data, ...status } = useLiveQuery(searchCustomers, input, {
     keepPrevious: true,
   });
+  // Read while the keyboard opens, so that the first letter need not wait for it.
+  // If this fails, so does the search, which says so.
+  const isShown = Boolean(data);
+  useEffect(() => {
+    if (isShown) read(loadSearchIndex).catch(() => {});
+  }, [isShown]);
   const hasMore = data?.length >= input.limit;
   return {
     text: input.text,
     setText: (text) => setInput({ text, limit: FIRST_PAGE }),
     customers: data,
+    unmatched: data?.length === 0 ? input.text : undefined,
     ...status,
     hasMore,
     // Doubling keeps a long scroll's cost in step with its length.

@@ -1,5 +1,6 @@
 import { customerSchema, siteSchema } from "@rules";
 import CustomerFields from "@/components/customers/CustomerFields";
+import { fieldsFromSearch } from "@/components/customers/fieldsFromSearch";
 import SiteFields from "@/components/customers/SiteFields";
 import FormScreen from "@/components/FormScreen";
 import useEditing from "@/components/useEditing";
@@ -21,8 +22,12 @@ const AFTER = {
     navigation.popTo("JobForm", { siteId: id }, { merge: true }),
 };
 
-function NewCustomer({ navigation, after = "back" }) {
-  const form = useForm(withFirstSite, { name: "", address: "" });
+function NewCustomer({ navigation, after = "back", searched }) {
+  const form = useForm(withFirstSite, {
+    name: "",
+    address: "",
+    ...fieldsFromSearch(searched),
+  });
   const sitePin = useSitePin(form.values.address);
   const { frame, finish } = useEditing({
     ...form,
@@ -77,9 +82,9 @@ function EditCustomer({ customer }) {
 }
 
 export default function CustomerFormScreen({ navigation, route }) {
-  const { customerId, after } = route.params ?? {};
+  const { customerId, after, searched } = route.params ?? {};
   const query = useCustomer(customerId);
-  if (!customerId) return <NewCustomer {...{ navigation, after }} />;
+  if (!customerId) return <NewCustomer {...{ navigation, after, searched }} />;
   if (query.data) return <EditCustomer customer={query.data} />;
   return (
     <WaitingScreen

@@ -27,7 +27,11 @@ export default function CustomersScreen({ navigation }) {
     ({ id }) => navigation.navigate("Customer", { customerId: id }),
     [navigation],
   );
-  const add = () => navigation.navigate("CustomerForm", { after: "open" });
+  const add = () =>
+    navigation.navigate("CustomerForm", {
+      after: "open",
+      searched: search.unmatched,
+    });
 
   if (!search.customers) return <WaitingScreen {...header} query={search} />;
   return (

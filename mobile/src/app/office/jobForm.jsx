@@ -91,7 +91,10 @@ function JobForm({ navigation, choices, date }) {
         error={form.picked("siteId").error}
         onChange={(siteId) => navigation.setParams({ siteId })}
         onAddCustomer={() =>
-          navigation.navigate("CustomerForm", { after: "job" })
+          navigation.navigate("CustomerForm", {
+            after: "job",
+            searched: search.unmatched,
+          })
         }
       />
       <JobFields {...{ form, choices, route }} />

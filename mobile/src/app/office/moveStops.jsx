@@ -25,7 +25,10 @@ function MoveForm({ stops, workers }) {
   const today = useToday();
   const jobs = stops.map(({ job }) => job);
   const [likely] = useState(() => likelyMove(jobs, today));
-  const form = useForm(moveFormSchema({ today }), likely);
+  const needsWorker = jobs.some(
+    ({ assigneeId }) => !workers.some(({ userId }) => userId === assigneeId),
+  );
+  const form = useForm(moveFormSchema({ today, needsWorker }), likely);
   const { frame, finish } = useEditing(form);
   const ids = jobs
     .map(({ id }) => id)
@@ -49,7 +52,10 @@ function MoveForm({ stops, workers }) {
     >
       <SelectField
         label="To worker"
-        options={[SAME_WORKER, ...workerOptions(workers)]}
+        options={[
+          ...(needsWorker ? [] : [SAME_WORKER]),
+          ...workerOptions(workers),
+        ]}
         {...form.picked("assigneeId")}
       />
       <DateField

@@ -23,7 +23,7 @@ export default function RouteOrderScreen({ navigation, route }) {
   const { attempt, problem } = useAttempt();
   const header = {
     title: "Route order",
-    subtitle: `${displayName}, ${relativeDay(date)}`,
+    subtitle: `${relativeDay(date)}, ${displayName}`,
     onBack: navigation.goBack,
   };
 

@@ -13,7 +13,9 @@ import { boardRows } from "./boardRows";
 function Stop({ stop, number, origin, onPress }) {
   const { job, site, customer, templateName } = stop;
   const window = (job.windowStart || job.windowEnd) && windowWords(job);
-  const lines = [origin, site?.address, templateName, window];
+  const lines = origin
+    ? [site?.address, origin]
+    : [site?.address, templateName, window];
   return (
     <RowGroup className="pb-2">
       <Row
@@ -24,7 +26,7 @@ function Stop({ stop, number, origin, onPress }) {
         subtitle={lines.filter(Boolean).join("\n")}
         onPress={onPress}
       >
-        <JobStatus status={job.status} />
+        {job.status !== "scheduled" && <JobStatus status={job.status} />}
       </Row>
     </RowGroup>
   );
@@ -49,8 +51,8 @@ export default function BoardList({ board, onOpen, onMove, onReorder }) {
       <Button
         variant="quiet"
         className="pb-2"
-        title={`Show all ${detail}`}
-        label={`Show all ${detail}: ${title}`}
+        title={`Show ${detail}`}
+        label={`Show ${detail}: ${title}`}
         onPress={() => setUnfolded([...unfolded, group])}
       />
     ),

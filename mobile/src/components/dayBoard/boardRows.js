@@ -2,8 +2,13 @@ import { isFinished } from "@rules";
 import { counted } from "@/utils/counted";
 import { relativeDay } from "@/utils/dates";
 
-// A long backlog must not push the day's own routes out of sight.
-const STRAYS_SHOWN = 2;
+// A backlog must not push the day's own routes out of sight.
+const MOST_STRAYS_UNFOLDED = 1;
+
+const STRAYS = {
+  needWorker: { title: "Needs a worker", advice: "Move to someone else" },
+  earlier: { title: "Left from earlier days", advice: "Move to a new day" },
+};
 
 const openIds = (stops) =>
   stops.filter(({ job }) => !isFinished(job)).map(({ job }) => job.id);
@@ -27,11 +32,13 @@ function routeRows({ member, stops }) {
   return [heading, ...rows];
 }
 
-function strayRows({ key, title, stops, unfolded, nameOf }) {
+function strayRows({ key, stops, unfolded, nameOf }) {
   if (stops.length === 0) return [];
-  const shown = unfolded.includes(key) ? stops : stops.slice(0, STRAYS_SHOWN);
+  const { title, advice } = STRAYS[key];
+  const isFolded =
+    stops.length > MOST_STRAYS_UNFOLDED && !unfolded.includes(key);
   const detail = counted(stops.length, "stop");
-  const rows = shown.map((stop) => ({
+  const rows = stops.map((stop) => ({
     type: "stop",
     key: stop.job.id,
     stop,
@@ -39,20 +46,19 @@ function strayRows({ key, title, stops, unfolded, nameOf }) {
   }));
   const more = { type: "more", key: `${key}/more`, group: key, title, detail };
   return [
-    { type: "heading", key, title, detail, jobIds: openIds(stops) },
-    ...rows,
-    ...(shown.length < stops.length ? [more] : []),
+    { type: "heading", key, title, detail: advice, jobIds: openIds(stops) },
+    ...(isFolded ? [more] : rows),
   ];
 }
 
 /** The board as one flat list. `unfolded` names the groups that show every stop. */
 export function boardRows({ members, needWorker, earlier, routes }, unfolded) {
   const names = new Map(members.map((each) => [each.userId, each.displayName]));
-  const strays = (key, title, stops) =>
-    strayRows({ key, title, stops, unfolded, nameOf: (id) => names.get(id) });
+  const strays = (key, stops) =>
+    strayRows({ key, stops, unfolded, nameOf: (id) => names.get(id) });
   return [
-    ...strays("needWorker", "Needs a worker", needWorker),
-    ...strays("earlier", "Left from earlier days", earlier),
+    ...strays("needWorker", needWorker),
+    ...strays("earlier", earlier),
     ...routes.flatMap(routeRows),
   ];
 }

@@ -33,6 +33,10 @@ export async function searchCustomers(tx, { text = "", limit = 100 } = {}) {
   return withSites(tx, customers);
 }
 
+/** Brings all that a search compares into the database's page cache. */
+export const loadSearchIndex = (tx) =>
+  tx.sql("SELECT count(addresses) FROM customers WHERE hidden = 0");
+
 export async function customerWithSites(tx, { customerId }) {
   const customer = await tx.get("customers", customerId);
   return customer && (await withSites(tx, [customer]))[0];
