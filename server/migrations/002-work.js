@@ -1,5 +1,6 @@
 // Customers, checklists, jobs and the work done on them. Every row carries the
 // revision of its workspace that last changed it.
+import { sql } from "kysely";
 
 const required = (column) => column.notNull();
 const references = (target) => (column) =>
@@ -157,4 +158,12 @@ export async function up(db) {
         .execute();
     }
   }
+  await db.schema
+    .createIndex("visits_unreviewed")
+    .on("visits")
+    .columns(["workspaceId", "date", "jobId"])
+    .where(
+      sql`"reviewedAt" is null and (status = 'skipped' or conflicts != '[]' or flags != '[]')`,
+    )
+    .execute();
 }

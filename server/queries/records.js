@@ -1,5 +1,6 @@
 // Record visits, a page at a time. A page starts after a given visit, so its
 // cost does not grow with the pages before it.
+import { sql } from "kysely";
 import { decodeRows } from "./workRows.js";
 
 const finishedAt = (eb) => eb.fn.coalesce("completedAt", "skippedAt");
@@ -53,7 +54,10 @@ export const completedRecordsOfSite = (db, { siteId, before, limit }) =>
     { beyond: before, direction: "desc", limit },
   );
 
-/** `needsAttention` as a query, over the jobs that have left the office's phones. */
+/**
+ * `needsAttention` as a query, over the jobs that have left the office's phones.
+ * Its values are literals, or SQLite would not use the partial index.
+ */
 const unreviewedVisits = (db, { workspaceId, before }) =>
   db
     .selectFrom("visits")
@@ -62,9 +66,9 @@ const unreviewedVisits = (db, { workspaceId, before }) =>
     .where("visits.reviewedAt", "is", null)
     .where((eb) =>
       eb.or([
-        eb("visits.status", "=", "skipped"),
-        eb("visits.conflicts", "!=", "[]"),
-        eb("visits.flags", "!=", "[]"),
+        eb("visits.status", "=", sql.lit("skipped")),
+        eb("visits.conflicts", "!=", sql.lit("[]")),
+        eb("visits.flags", "!=", sql.lit("[]")),
       ]),
     )
     .where("jobs.date", "<", before)
@@ -81,7 +85,7 @@ export async function newestUnreviewed(db, scope, limit) {
   const rows = await unreviewedVisits(db, scope)
     .selectAll("visits")
     .orderBy("visits.date", "desc")
-    .orderBy("visits.id")
+    .orderBy("visits.jobId", "desc")
     .limit(limit)
     .execute();
   return decodeRows("visits", rows);

@@ -135,3 +135,21 @@ test("every field of the checklist itself has a control", () => {
   const { steps, sections, ...own } = others[0];
   expect(changed).toEqual(Object.keys(own));
 });
+
+test.each([
+  ["option", "options"],
+  ["product", "products"],
+])("each %s moves up with its id", (noun, list) => {
+  let [draft] = drafts;
+  const row = draft.rows.find((each) => each[list]?.length > 2);
+  const edit = (change) => (draft = change(draft));
+  render(
+    <AppFrame sunMode>
+      <RowForm editor={{ draft, row, others, edit }} problems={[]} />
+    </AppFrame>,
+  );
+  fireEvent.press(screen.getByRole("button", { name: `Move ${noun} 3 up` }));
+  const [first, second, third, ...rest] = row[list];
+  const moved = draft.rows.find(({ id }) => id === row.id)[list];
+  expect(moved).toEqual([first, third, second, ...rest]);
+});

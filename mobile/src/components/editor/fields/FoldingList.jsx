@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Button from "../../Button";
 import Card from "../../Card";
 import Icon from "../../Icon";
-import { ChevronDown, ChevronUp, Trash } from "../../icons";
+import { ChevronUp, Pencil, Trash } from "../../icons";
 import Labelled from "../../Labelled";
 import Row from "../../Row";
 import AddButton from "./AddButton";
@@ -44,9 +44,7 @@ export default function FoldingList({
             <Row
               {...describe(entry.value)}
               aria-expanded={open === number}
-              trailing={
-                <Icon icon={open === number ? ChevronUp : ChevronDown} />
-              }
+              trailing={<Icon icon={open === number ? ChevronUp : Pencil} />}
               actions={
                 !open &&
                 entries.length > 1 && (
