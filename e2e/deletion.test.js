@@ -1,7 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { pull, scheduleJob } from "../server/test/support/work.js";
-import { confirm, databasesOn, queueTwoItems } from "./support/accounts.js";
+import {
+  confirm,
+  databasesOn,
+  isOnFirstScreen,
+  queueTwoItems,
+  SMALL_PHONE,
+} from "./support/accounts.js";
 import { ok, startApp, startCompany } from "./support/app.js";
 
 const accountOf = (person) => ok(person.get("/me"));
@@ -65,19 +71,40 @@ test("the privacy page leads to deletion on the web, with no app", async (t) => 
   const { server, openPhone, offer } = await startApp(t);
   const person = await server.signIn("Ana Appleby", { provider: "apple" });
   await offer(person);
-  const phone = await openPhone(null);
+  const phone = await openPhone(null, SMALL_PHONE);
   const [page] = await Promise.all([
     phone.page.waitForEvent("popup"),
     phone.page.getByRole("link", { name: "What we collect" }).tap(),
   ]);
 
   await page.locator('a[href="/delete-account"]').click();
-  await page.getByRole("link", { name: "Continue with Apple" }).click();
-  await page.getByRole("button", { name: "Ana Appleby" }).click();
-  await page.getByText("You are signed in as Ana Appleby").waitFor();
+  const link = (name) => page.getByRole("link", { name });
+  async function signIn() {
+    await link("Continue with Apple").click();
+    await page.getByRole("button", { name: "Ana Appleby" }).click();
+    await page.getByText("You are signed in as Ana Appleby").waitFor();
+  }
+  assert.ok(await isOnFirstScreen(link("Continue with Google")));
+  const faces = await page.evaluate(async () => {
+    const font = `18px ${getComputedStyle(document.body).fontFamily}`;
+    return (await document.fonts.load(font)).map(({ family }) => family);
+  });
+  assert.match(faces.join(), /Atkinson/);
+
+  await signIn();
+  assert.ok(await isOnFirstScreen(link("Keep my account")));
+  await link("Keep my account").click();
+  await page.getByText("Nothing was deleted").waitFor();
   assert.equal((await accountOf(person)).user.deleteRequestedAt, null);
 
+  await signIn();
   await page.getByRole("button", { name: "Delete my account" }).click();
   await page.getByText("Request received").waitFor();
   assert.ok((await accountOf(person)).user.deleteRequestedAt);
+
+  // Turning back would not withdraw the request, so it is not offered again.
+  await page.goto("/delete-account");
+  await signIn();
+  assert.match(await page.content(), /You have already asked/);
+  assert.equal(await link("Keep my account").count(), 0);
 });

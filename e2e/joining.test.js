@@ -6,9 +6,11 @@ import {
   confirm,
   databasesOn,
   invite,
+  isOnFirstScreen,
   queueTwoItems,
   received,
   secretsOn,
+  SMALL_PHONE,
   tapRow,
 } from "./support/accounts.js";
 import { ok, startApp, startCompany } from "./support/app.js";
@@ -126,7 +128,7 @@ test("a removed member is told, joins elsewhere, and their unsent work still rea
   const company = await startCompany(server);
   const next = await startCompany(server, { name: "Green Acres" });
   await scheduleJob(company, { customer: "Ada Marsh" });
-  const phone = await openPhone(company.worker);
+  const phone = await openPhone(company.worker, SMALL_PHONE);
   await queueTwoItems(phone);
 
   await ok(company.owner.delete(`/members/${company.worker.user.id}`));
@@ -137,6 +139,8 @@ test("a removed member is told, joins elsewhere, and their unsent work still rea
   assert.doesNotMatch(await phone.page.content(), /Ada Marsh/);
 
   await phone.field("Invite code").fill(await invite(next));
+  await phone.see("Green Acres");
+  assert.ok(await isOnFirstScreen(phone.button("Join")));
   await phone.tap("Join");
   await phone.button("Pending (2)").waitFor();
   server.faults.clear();

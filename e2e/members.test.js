@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import jsQR from "jsqr";
+import { PNG } from "pngjs";
 import { confirm, tapRow } from "./support/accounts.js";
 import { ok, startApp, startCompany } from "./support/app.js";
 
@@ -43,7 +45,8 @@ test("a dispatcher makes a crew's code, shares it, sees who joined and revokes i
   const { code } = await newestCode();
   const link = `${server.url}/join/${code}`;
   assert.equal(await clipboard(), link);
-  await phone.page.getByRole("img", { name: `QR code for ${link}` }).waitFor();
+  const { data, width, height } = PNG.sync.read(await phone.page.screenshot());
+  assert.equal(jsQR(new Uint8ClampedArray(data), width, height)?.data, link);
 
   await phone.tap("Share message");
   await phone.see("Message copied");
@@ -97,6 +100,7 @@ test("closing a company takes a typed word, and ends every membership", async (t
   const workspace = async () => (await ok(company.worker.get("/me"))).workspace;
 
   await phone.tap("Close company");
+  await phone.see("erased in 14 days");
   await confirm(phone, "Close company");
   await phone.see("Type the word first");
   assert.ok(await workspace());

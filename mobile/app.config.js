@@ -5,11 +5,15 @@ import { palettes } from "./src/styles/palettes.js";
 const development = process.env.APP_VARIANT === "development";
 const appId = `${process.env.APP_ID ?? "app.fieldservice"}${development ? ".dev" : ""}`;
 
-// With verified links, the server's invite links and sign-in's return open the app directly.
+// An invite link opens the app once the server vouches for it, and its web page until then, so
+// a release always claims it. Sign-in's return has nothing to fall back on, so it is asked for.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+const verifiedLinks = process.env.EXPO_PUBLIC_VERIFIED_LINKS === "true";
 const linkHost =
-  process.env.EXPO_PUBLIC_VERIFIED_LINKS === "true"
-    ? new URL(process.env.EXPO_PUBLIC_SERVER_URL).host
+  serverUrl && (verifiedLinks || !development)
+    ? new URL(serverUrl).hostname
     : undefined;
+const linkPaths = verifiedLinks ? ["/join/", "/signed-in"] : ["/join/"];
 
 const backgroundColor = palettes.sun.bar;
 const image = (name) => `./src/assets/images/${name}.png`;
@@ -68,7 +72,7 @@ const android = {
       action: "VIEW",
       autoVerify: true,
       category: ["BROWSABLE", "DEFAULT"],
-      data: ["/join/", "/signed-in"].map((pathPrefix) => ({
+      data: linkPaths.map((pathPrefix) => ({
         scheme: "https",
         host: linkHost,
         pathPrefix,

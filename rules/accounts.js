@@ -4,8 +4,6 @@ import { instant, requiredText, uuid } from "./fields.js";
 import { LIMITS } from "./limits.js";
 import { TRADES } from "./starters/index.js";
 
-export const PROVIDERS = ["apple", "google"];
-
 export const APP_SCHEME = "fieldservice";
 
 /** Where sign-in returns to, under the app's scheme or the browser app's origin. */
@@ -18,6 +16,8 @@ export const SIGNED_IN_PATH = "signed-in";
 export const PURGE_AFTER_DAYS = 14;
 
 export const PURGED_NAME = "Former member";
+
+export const CLOSING_TERMS = `Everyone loses access at once. Its customers, jobs and photos are erased in ${PURGE_AFTER_DAYS} days, and legal records when their keeping time ends.`;
 
 const assignableRole = z.enum(["worker", "dispatcher"]);
 

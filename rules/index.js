@@ -12,6 +12,7 @@ export * from "./invites.js";
 export * from "./jobs.js";
 export * from "./limits.js";
 export * from "./planning.js";
+export * from "./providers.js";
 export * from "./report/index.js";
 export * from "./roles.js";
 export * from "./starters/index.js";

@@ -13,6 +13,10 @@ export const isLoopback = (host) =>
 
 const optional = z.string().optional();
 
+const httpsUrl = z
+  .url({ protocol: /^https$/, error: "Expected an https address" })
+  .optional();
+
 const listOf = (item) =>
   z
     .string()
@@ -77,6 +81,8 @@ const real = common.extend({
   IOS_APP_ID: optional,
   ANDROID_PACKAGE: optional,
   ANDROID_CERT_SHA256: listOf(z.string()),
+  IOS_APP_URL: httpsUrl,
+  ANDROID_APP_URL: httpsUrl,
   OPERATOR_NAME: optional,
   OPERATOR_CONTACT: optional,
 });
@@ -170,6 +176,10 @@ export function readSettings(environment) {
       packageName: env.ANDROID_PACKAGE,
       fingerprints: env.ANDROID_CERT_SHA256,
     },
+    appUrls: [
+      { phone: "iPhone", url: env.IOS_APP_URL },
+      { phone: "Android", url: env.ANDROID_APP_URL },
+    ].filter(({ url }) => url),
     operatorName: env.OPERATOR_NAME,
     operatorContact: env.OPERATOR_CONTACT,
   };

@@ -16,6 +16,14 @@ export const confirm = (phone, name) =>
 export const tapRow = (phone, title) =>
   phone.page.getByRole("button", { name: title }).first().tap();
 
+/** Whether all of a control shows with no scrolling. */
+export async function isOnFirstScreen(control) {
+  const { y, height } = await control.boundingBox();
+  return y + height <= control.page().viewportSize().height;
+}
+
+export const SMALL_PHONE = { viewport: { width: 360, height: 640 } };
+
 export async function signOut(phone) {
   await phone.tap("Sign out");
   await confirm(phone, "Sign out");

@@ -1,6 +1,10 @@
 import { readdirSync, readFileSync } from "node:fs";
 import Mustache from "mustache";
-import { PURGE_AFTER_DAYS, PURGED_NAME } from "../../rules/accounts.js";
+import {
+  CLOSING_TERMS,
+  PURGE_AFTER_DAYS,
+  PURGED_NAME,
+} from "../../rules/accounts.js";
 
 const folder = new URL(".", import.meta.url);
 
@@ -17,6 +21,11 @@ const files = Object.fromEntries(
 export const renderPage = (name, view) =>
   Mustache.render(
     files.layout,
-    { purgeAfterDays: PURGE_AFTER_DAYS, purgedName: PURGED_NAME, ...view },
+    {
+      purgeAfterDays: PURGE_AFTER_DAYS,
+      purgedName: PURGED_NAME,
+      closingTerms: CLOSING_TERMS,
+      ...view,
+    },
     { ...files, content: files[name] },
   );

@@ -1,3 +1,9 @@
+@font-face {
+  font-family: "Atkinson Hyperlegible Next";
+  font-weight: 200 800;
+  font-display: swap;
+  src: url("/typeface.woff2");
+}
 * {
   box-sizing: border-box;
 }
@@ -9,7 +15,7 @@ body {
   margin: 0;
   background: #181818;
   font:
-    18px/1.4 system-ui,
+    500 18px/1.4 "Atkinson Hyperlegible Next",
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -17,7 +23,7 @@ header,
 main {
   width: 100%;
   max-width: 560px;
-  padding: 24px 20px;
+  padding: 24px;
 }
 header {
   color: #fff;
@@ -25,20 +31,33 @@ header {
 header p {
   margin: 0;
   color: #c4c7cc;
-  font-weight: 600;
+  font-weight: 700;
 }
 main {
   flex: 1;
-  border-radius: 32px 32px 0 0;
+  padding-top: 36px;
+  border-radius: 56px 56px 0 0;
   background: #fff;
   color: #000;
 }
 main > :first-child {
   margin-top: 0;
 }
+footer {
+  position: sticky;
+  bottom: 0;
+  margin: 0 -24px -24px;
+  padding: 2px 24px 16px;
+  border-top: 1px solid #c4c7cc;
+  background: #fff;
+}
+html:has(footer) {
+  scroll-padding-bottom: 170px;
+}
 h1 {
   margin: 4px 0 0;
   font-size: 30px;
+  font-weight: 800;
   line-height: 1.15;
 }
 h2 {
@@ -60,8 +79,10 @@ fieldset {
   border: 0;
 }
 legend,
-label {
+label,
+.label {
   display: block;
+  margin: 0;
   padding: 0;
   font-weight: 700;
 }
@@ -93,6 +114,15 @@ input[type="text"] {
   justify-content: center;
   padding: 8px 24px;
   border-radius: 32px;
+  background: #e7e7e7;
+}
+.pill.provider {
+  gap: 12px;
+  border-width: 1px;
+}
+.pill svg {
+  width: 24px;
+  height: 24px;
 }
 .pill.main {
   background: #000;
@@ -100,10 +130,11 @@ input[type="text"] {
 }
 .pill.danger {
   border-color: #8f1414;
-  background: #8f1414;
-  color: #fff;
+  background: #fee2e2;
+  color: #8f1414;
 }
 .choice {
+  justify-content: space-between;
   gap: 14px;
   padding: 10px 16px;
   border-radius: 16px;
@@ -119,22 +150,34 @@ input[type="text"] {
 .choice small {
   display: block;
   color: #42424d;
-  font-size: inherit;
-  font-weight: 400;
+  font-size: 16px;
+  font-weight: 500;
 }
 .pill:active,
 .choice:active {
   opacity: 0.7;
 }
+.link {
+  display: block;
+  margin-top: 10px;
+  padding: 17px;
+  font-size: 16px;
+  font-weight: 700;
+  text-align: center;
+}
+.notice {
+  padding: 16px;
+  border-radius: 24px;
+  background: #e7e7e7;
+}
 .code {
-  margin: 16px 0;
-  padding: 16px 0 16px 0.3em;
+  margin: 6px 0 12px;
+  padding: 16px 0 16px 8px;
   border: 2px solid #181818;
-  border-radius: 16px;
-  font:
-    700 40px ui-monospace,
-    monospace;
-  letter-spacing: 0.3em;
+  border-radius: 40px;
+  font-size: 32px;
+  font-weight: 800;
+  letter-spacing: 8px;
   text-align: center;
   user-select: all;
 }

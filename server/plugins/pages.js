@@ -4,8 +4,6 @@ import fastifyPlugin from "fastify-plugin";
 import { renderPage } from "../pages/render.js";
 import { asRefusal, sendRefusal } from "./refusals.js";
 
-export const PROVIDER_LABELS = { apple: "Apple", google: "Google" };
-
 /** Only the demo, which refuses foreign hosts, signs in with no public URL. */
 export const originOf = (request) =>
   request.server.context.settings.publicUrl ??
@@ -30,6 +28,7 @@ export const pages = fastifyPlugin(async (app, { directives, retry }) => {
       directives: {
         defaultSrc: ["'none'"],
         baseUri: ["'none'"],
+        fontSrc: ["'self'"],
         frameAncestors: ["'none'"],
         imgSrc: ["data:"],
         styleSrc: ["'unsafe-inline'"],

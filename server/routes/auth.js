@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { PROVIDERS } from "../../rules/accounts.js";
+import { PROVIDERS } from "../../rules/providers.js";
 import { signIn } from "../services/identity.js";
 import { endSession, refreshSession } from "../services/sessions.js";
 

@@ -1,8 +1,9 @@
 import { z } from "zod";
 import { PURGE_AFTER_DAYS } from "../../rules/accounts.js";
 import { uuid } from "../../rules/fields.js";
+import { PROVIDER_BRANDS } from "../../rules/providers.js";
 import { refusal } from "../errors.js";
-import { originOf, pages, PROVIDER_LABELS } from "../plugins/pages.js";
+import { originOf, pages } from "../plugins/pages.js";
 import {
   beginWebDeletion,
   confirmWebDeletion,
@@ -10,7 +11,7 @@ import {
 } from "../services/deletion.js";
 
 const PATH = "/delete-account";
-const title = "Delete your account";
+const title = "Delete account";
 
 const returned = z.object({
   code: z.string().optional(),
@@ -37,9 +38,10 @@ export async function deletionPages(app) {
   app.get(PATH, (request, reply) =>
     reply.page("deletionStart", {
       title,
-      providers: Object.keys(context.providers).map((name) => ({
-        name,
-        label: PROVIDER_LABELS[name],
+      isCancelled: "cancelled" in request.query,
+      providers: Object.keys(context.providers).map((provider) => ({
+        provider,
+        ...PROVIDER_BRANDS[provider],
       })),
     }),
   );
@@ -60,7 +62,9 @@ export async function deletionPages(app) {
     `${PATH}/confirm`,
     { schema: { querystring: returned } },
     async ({ query, headers }, reply) => {
-      if (query.error === "access_denied") return reply.redirect(PATH);
+      if (query.error === "access_denied") {
+        return reply.redirect(`${PATH}?cancelled`);
+      }
       if (!query.code) throw refusal("identity_refused");
       const proof = { code: query.code, verifier: verifierIn(headers) };
       const view = await prepareWebDeletion(context, proof);

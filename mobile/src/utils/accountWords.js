@@ -1,5 +1,3 @@
-export const PROVIDER_NAMES = { apple: "Apple", google: "Google" };
-
 export const ROLE_NAMES = {
   owner: "Owner",
   dispatcher: "Dispatcher",

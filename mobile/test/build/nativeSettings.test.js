@@ -40,7 +40,9 @@ async function prebuild(projectName, env) {
   };
 }
 
-const release = await prebuild("FieldService");
+const release = await prebuild("FieldService", {
+  EXPO_PUBLIC_SERVER_URL: "https://crew.example",
+});
 const development = await prebuild("FieldServiceDev", {
   APP_VARIANT: "development",
   APP_ID: "com.example.crew",
@@ -148,18 +150,29 @@ test("the app stays upright and answers its own links", () => {
   );
 });
 
-test("with verified links, both platforms claim the server's invite and return addresses", () => {
-  const [activity] = development.application.activity;
-  const { data } = activity["intent-filter"].find(
+function claimedOnAndroid({ application }) {
+  const { data } = application.activity[0]["intent-filter"].find(
     ({ $ }) => $?.["android:autoVerify"] === "true",
   );
-  assert.deepEqual(
-    data.map(
-      ({ $ }) =>
-        `${$["android:scheme"]}://${$["android:host"]}${$["android:pathPrefix"]}`,
-    ),
-    ["https://crew.example/join/", "https://crew.example/signed-in"],
+  return data.map(
+    ({ $ }) =>
+      `${$["android:scheme"]}://${$["android:host"]}${$["android:pathPrefix"]}`,
   );
+}
+
+test("a release claims its server's invite links without being told to", () => {
+  assert.deepEqual(claimedOnAndroid(release), ["https://crew.example/join/"]);
+  assert.match(
+    release.read("ios/FieldService/FieldService.entitlements"),
+    /applinks:crew\.example/,
+  );
+});
+
+test("with verified links, both platforms claim sign-in's return address too", () => {
+  assert.deepEqual(claimedOnAndroid(development), [
+    "https://crew.example/join/",
+    "https://crew.example/signed-in",
+  ]);
   assert.match(
     development.read("ios/FieldServiceDev/FieldServiceDev.entitlements"),
     /applinks:crew\.example[^]*webcredentials:crew\.example/,

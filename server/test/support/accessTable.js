@@ -22,7 +22,9 @@ const ANY_OFFICE = ["rival", ...OFFICE];
 export const PUBLIC_ROUTES = [
   "GET /health",
   "GET /privacy",
+  "GET /typeface.woff2",
   "GET /join/:code",
+  "GET /signed-in",
   "GET /.well-known/apple-app-site-association",
   "GET /.well-known/assetlinks.json",
   "GET /auth/providers",

@@ -2,12 +2,14 @@ import Button from "@/components/Button";
 import IconButton from "@/components/IconButton";
 import { Settings } from "@/components/icons";
 import JoinForm from "@/components/join/JoinForm";
-import StandingNotice from "@/components/join/StandingNotice";
+import joinGreeting from "@/components/join/joinGreeting";
+import Notice from "@/components/Notice";
 import LapsedBar from "@/components/signIn/LapsedBar";
 import WelcomePanel from "@/components/WelcomePanel";
 import { joinCompany, useInvitePreview } from "@/stores/joining";
 import { setInviteCode, usePreferences } from "@/stores/preferences";
 import { useSession, useSync } from "@/stores/session";
+import { unsentWords } from "@/utils/accountWords";
 
 export default function JoinScreen({ navigation }) {
   const { user, removedFrom, lapsed } = useSession();
@@ -18,8 +20,7 @@ export default function JoinScreen({ navigation }) {
 
   return (
     <WelcomePanel
-      title="Join your crew"
-      subtitle="Use the code from your dispatcher."
+      {...joinGreeting({ user, removedFrom })}
       right={
         <IconButton
           variant="bar"
@@ -32,12 +33,18 @@ export default function JoinScreen({ navigation }) {
       {lapsed && (
         <LapsedBar className="rounded-card" onPress={open("SignInAgain")} />
       )}
-      <StandingNotice {...{ user, removedFrom, pending }} />
       <JoinForm
         {...{ code, preview, online }}
         onChange={setInviteCode}
         onJoin={joinCompany}
       />
+      {pending > 0 && (
+        <Notice
+          tone="amber"
+          title={unsentWords(pending)}
+          message="This phone keeps trying, even if you join another company."
+        />
+      )}
       <Button
         title="Start a company"
         variant="quiet"

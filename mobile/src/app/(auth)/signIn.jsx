@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { isInviteCode } from "@rules";
+import { isInviteCode, providerName } from "@rules";
 import SignInChoices from "@/components/signIn/SignInChoices";
 import TextLink from "@/components/TextLink";
 import WelcomePanel from "@/components/WelcomePanel";
@@ -12,13 +12,12 @@ import {
   useProviders,
   useSignIn,
 } from "@/stores/signIn";
-import { PROVIDER_NAMES } from "@/utils/accountWords";
 
 function greeting({ user, inviteCode }) {
   if (user) {
     return {
       title: "Sign in again",
-      subtitle: `Use ${PROVIDER_NAMES[user.authProvider]}, as ${user.displayName}, to send your work. Anyone else who signs in sees none of it.`,
+      subtitle: `Use ${providerName(user.authProvider)}, as ${user.displayName}, to send your work. Anyone else who signs in sees none of it.`,
     };
   }
   if (isInviteCode(inviteCode)) {

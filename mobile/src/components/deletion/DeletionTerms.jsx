@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { PURGE_AFTER_DAYS } from "@rules";
+import { PURGE_AFTER_DAYS, PURGED_NAME } from "@rules";
 import Card from "../Card";
 import Icon from "../Icon";
 import { Archive, Trash } from "../icons";
@@ -38,7 +38,7 @@ export default function DeletionTerms() {
         title="Kept by your employer"
         icon={Archive}
         lines={[
-          "Your other answers and photos, under the name “Former member”",
+          `Your other answers and photos, under the name “${PURGED_NAME}”`,
           "Your signature or licence on a legal record, until its keeping time ends",
         ]}
       />

@@ -1,3 +1,4 @@
+import { CLOSING_TERMS } from "@rules";
 import { ROLE_NAMES } from "@/utils/accountWords";
 import Choice from "../Choice";
 
@@ -13,7 +14,7 @@ export default function SuccessorChoice({ companyName, members, ...props }) {
     {
       value: NOBODY,
       label: "Close it",
-      hint: "Everyone loses access, for good",
+      hint: CLOSING_TERMS,
     },
   ];
   return (

@@ -24,6 +24,7 @@ export default function CodeField({ value, error, onChange, onSubmit }) {
     <TextField
       code
       label="Invite code"
+      placeholder={"–".repeat(INVITE_CODE_LENGTH)}
       value={value}
       error={foundNone ? "There is no code in what you pasted" : error}
       autoCapitalize="characters"

@@ -28,7 +28,8 @@ export default function MemberSheet({
   const questions = {
     handOver: {
       title: `Make ${name} the owner?`,
-      message: "You become a dispatcher. Only they can hand it back.",
+      message:
+        "You become a dispatcher, and open codes for dispatchers end. Only they can hand it back.",
       confirmTitle: "Hand over",
       onConfirm: onHandOver,
     },

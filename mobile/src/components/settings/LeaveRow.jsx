@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { CLOSING_TERMS } from "@rules";
 import AttemptDialog from "../AttemptDialog";
 import { Ban, DoorOpen } from "../icons";
 import Row from "../Row";
@@ -24,7 +25,7 @@ function CloseDialog({ companyName, onConfirm, ...props }) {
   return (
     <AttemptDialog
       title={`Close ${companyName}?`}
-      message="Everyone loses its jobs and records, for good. To keep it running, make another member the owner instead."
+      message={`${CLOSING_TERMS} Export what you need first, or make another member the owner instead.`}
       onConfirm={() => (isSure ? onConfirm() : setTried(true))}
       {...props}
     >

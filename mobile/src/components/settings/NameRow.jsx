@@ -1,6 +1,5 @@
 import { useState } from "react";
-import { profileSchema } from "@rules";
-import { PROVIDER_NAMES } from "@/utils/accountWords";
+import { profileSchema, providerName } from "@rules";
 import Button from "../Button";
 import { User } from "../icons";
 import Row from "../Row";
@@ -31,7 +30,7 @@ export default function NameRow({ user, onRename }) {
         icon={User}
         tone="dark"
         title={user.displayName}
-        subtitle={`Signed in with ${PROVIDER_NAMES[user.authProvider]}`}
+        subtitle={`Signed in with ${providerName(user.authProvider)}`}
         accessibilityHint="Changes your name"
         onPress={() => setOpen(true)}
       />

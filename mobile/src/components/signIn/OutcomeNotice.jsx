@@ -1,5 +1,4 @@
-import { PURGE_AFTER_DAYS } from "@rules";
-import { PROVIDER_NAMES } from "@/utils/accountWords";
+import { PURGE_AFTER_DAYS, providerName } from "@rules";
 import { WifiOff } from "../icons";
 import Notice from "../Notice";
 
@@ -39,5 +38,5 @@ const notices = {
 };
 
 export default function OutcomeNotice({ kind, provider }) {
-  return <Notice {...notices[kind](PROVIDER_NAMES[provider])} />;
+  return <Notice {...notices[kind](providerName(provider))} />;
 }

@@ -1,40 +1,37 @@
 import { ActivityIndicator } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { providerLogos } from "@/assets/providerLogos";
-import { brands } from "@/styles/brands";
-import { PROVIDER_NAMES } from "@/utils/accountWords";
+import { PROVIDER_BRANDS } from "@rules";
 import Text from "../Text";
 import Touchable from "../Touchable";
 
 const LOGO_SIZE = 24;
 
-function Logo({ provider }) {
-  const { viewBox, paths } = providerLogos[provider];
+function Logo({ viewBox, paths }) {
   return (
     <Svg aria-hidden width={LOGO_SIZE} height={LOGO_SIZE} viewBox={viewBox}>
-      {paths.map((path, index) => (
-        <Path key={path} d={path} fill={brands[provider].logo[index]} />
+      {paths.map((path) => (
+        <Path key={path.d} {...path} />
       ))}
     </Svg>
   );
 }
 
 export default function ProviderButton({ provider, busy, onPress }) {
-  const { ground, ink } = brands[provider];
-  const title = `Continue with ${PROVIDER_NAMES[provider]}`;
+  const { name, ground, edge, ink, ...mark } = PROVIDER_BRANDS[provider];
+  const title = `Continue with ${name}`;
   return (
     <Touchable
       main
       label={title}
       busy={busy}
       onPress={onPress}
-      className="flex-row items-center justify-center gap-3 rounded-full px-4 py-1"
-      style={{ backgroundColor: ground }}
+      className="flex-row items-center justify-center gap-3 rounded-full border px-4 py-1"
+      style={{ backgroundColor: ground, borderColor: edge }}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
-        <Logo provider={provider} />
+        <Logo {...mark} />
       )}
       <Text variant="strong" className="shrink" style={{ color: ink }}>
         {title}
