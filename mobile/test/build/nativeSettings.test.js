@@ -137,7 +137,7 @@ test("the app stays upright and answers its own links", () => {
   const schemes = activity["intent-filter"].flatMap(({ data = [] }) =>
     data.map(({ $ }) => $["android:scheme"]),
   );
-  assert.deepEqual(schemes, ["fieldservice"]);
+  assert.deepEqual(schemes.sort(), ["fieldservice", "https"]);
   assert.equal(activity.$["android:screenOrientation"], "portrait");
   assert.ok(
     release.info.CFBundleURLTypes[0].CFBundleURLSchemes.includes(
