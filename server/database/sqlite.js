@@ -5,6 +5,7 @@ import {
   SqliteDialect,
   SqliteDriver,
 } from "kysely";
+import { withStatementCache } from "./statementCache.js";
 
 // A deferred transaction that reads and then writes fails at once when another
 // process has written in between. An immediate one waits its turn.
@@ -32,7 +33,8 @@ export function sqliteDialect(file) {
   database.pragma("secure_delete = ON");
 
   const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new ImmediateDriver({ database });
+  dialect.createDriver = () =>
+    new ImmediateDriver({ database: withStatementCache(database) });
   dialect.createAdapter = () => new TransactionalAdapter();
   return dialect;
 }

@@ -1,5 +1,6 @@
 // What has changed for one viewer, as lists that are read a page at a time.
 // A viewer is {workspaceId, userId, sessionId, office, today, window}.
+import { sql } from "kysely";
 import { decodeRows, WORK_TABLES } from "./workRows.js";
 
 const within = (eb, { from, to }) =>
@@ -99,6 +100,17 @@ const paged = (table, column, query) => async (after, limit) => {
 
 const changedIn = (db, table, viewer, since) =>
   inWorkspace(db, table, viewer).where(`${table}.rev`, ">", since);
+
+/** Those of `tables` in which anything at all has changed. */
+export async function changedTables(db, tables, { workspaceId }, since) {
+  const probes = tables.map(
+    (table) => sql`select ${sql.lit(table)} as name where exists (
+      select 1 from ${sql.id(table)}
+      where "workspaceId" = ${workspaceId} and rev > ${since})`,
+  );
+  const { rows } = await sql.join(probes, sql` union all `).execute(db);
+  return rows.map(({ name }) => name);
+}
 
 const flag = (eb, condition) =>
   eb.case().when(condition).then(eb.lit(1)).else(eb.lit(0)).end();

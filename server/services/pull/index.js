@@ -89,7 +89,10 @@ export async function pullChanges({ db, now }, caller, query) {
   }
 
   const page = new Page();
-  const lists = listsToRead(db, viewerOf(caller, goal.day), { held, goal });
+  const lists = await listsToRead(db, viewerOf(caller, goal.day), {
+    held,
+    goal,
+  });
   const size = usable ? PAGE_ROWS : FIRST_PAGE_ROWS;
   const next = await fillPage(page, lists, cursor, size);
   const ownWork = abridged && held && takeOwnWork(page, caller);

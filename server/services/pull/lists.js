@@ -3,6 +3,7 @@ import { windowAround } from "../../../rules/index.js";
 import {
   allChanges,
   changedJobs,
+  changedTables,
   jobsDated,
   memberChanges,
   neededChanges,
@@ -13,15 +14,32 @@ import { addJobNeeds } from "./jobNeeds.js";
 
 const SITE_TABLES = ["customers", "sites", "siteParts", "siteMemories"];
 const VISIT_TABLES = ["visits", "results", "photos"];
+const TABLES = [
+  "memberships",
+  "templateVersions",
+  "jobs",
+  ...SITE_TABLES,
+  ...VISIT_TABLES,
+];
+
+// It keeps its list's place, which a cursor may name.
+const NOTHING = { read: () => ({ rows: [] }), take: () => 1, addTo() {} };
 
 // A job that enters the view brings about this many rows with it.
 const ROWS_PER_JOB = 20;
 const LONGEST_ROUTE = 200;
 
 /** `held` is the {rev, day} that the phone has, if any; `goal` is what it will have. */
-export function listsToRead(db, viewer, { held, goal }) {
+export async function listsToRead(db, viewer, { held, goal }) {
   const since = held?.rev ?? 0;
   const heldWindow = held && windowAround(held.day, viewer.office);
+
+  // Most pulls find news in one table or two, and one query tells which.
+  const changed = held
+    ? await changedTables(db, TABLES, viewer, since)
+    : TABLES;
+  const ifChanged = (table, list) =>
+    changed.includes(table) ? list() : NOTHING;
 
   const wasInView = ({ scopeRev, date }) =>
     held &&
@@ -58,16 +76,19 @@ export function listsToRead(db, viewer, { held, goal }) {
     },
   });
 
-  const all = (table) => rowList(table, allChanges(db, table, viewer, since));
-  const needed = (table) =>
-    rowList(table, neededChanges(db, table, viewer, since));
+  const changesBy = (changes) => (table) =>
+    ifChanged(table, () => rowList(table, changes(db, table, viewer, since)));
+  const all = changesBy(allChanges);
+  const needed = changesBy(neededChanges);
 
   const first = [
-    rowList("memberships", memberChanges(db, viewer, held ? since : -1)),
-    {
+    ifChanged("memberships", () =>
+      rowList("memberships", memberChanges(db, viewer, held ? since : -1)),
+    ),
+    ifChanged("jobs", () => ({
       ...jobList(ownJobsToday(db, viewer, since), since),
       take: () => LONGEST_ROUTE,
-    },
+    })),
   ];
   const officeRecords = viewer.office
     ? ["templateVersions", ...SITE_TABLES].map(all)
@@ -86,7 +107,7 @@ export function listsToRead(db, viewer, { held, goal }) {
   return [
     ...first,
     ...(viewer.office ? officeRecords : SITE_TABLES.map(needed)),
-    laterJobs(changedJobs(db, viewer, since)),
+    ifChanged("jobs", () => laterJobs(changedJobs(db, viewer, since))),
     ...(newDay
       ? [
           laterJobs(jobsDated(db, viewer, viewer.window, heldWindow)),
