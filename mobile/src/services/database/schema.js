@@ -133,7 +133,7 @@ export const MIGRATIONS = [
     ...jsonTable(
       "outbox",
       words("lane entityId state attempts acceptedAt recordedAt"),
-      ["lane, recordedAt", "entityId", "state, acceptedAt"],
+      ["lane, recordedAt", "entityId", "state, acceptedAt, attempts"],
     ),
     ...jsonTable("uploads", words("jobId state attempts acceptedAt"), [
       "state, acceptedAt",
