@@ -13,7 +13,7 @@ import Toggle from "@/components/Toggle";
 import { palettes } from "@/styles/palettes";
 import compileStyles from "./support/compileStyles";
 
-beforeAll(compileStyles);
+beforeAll(() => compileStyles("ios"));
 
 const show = (content) => render(<AppFrame sunMode>{content}</AppFrame>);
 const nothing = () => {};
