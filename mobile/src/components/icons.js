@@ -24,7 +24,6 @@ export { default as ClipboardCheck } from "lucide-react-native/icons/clipboard-c
 export { default as ClipboardList } from "lucide-react-native/icons/clipboard-list";
 export { default as Clock } from "lucide-react-native/icons/clock";
 export { default as CloudCheck } from "lucide-react-native/icons/cloud-check";
-export { default as CloudOff } from "lucide-react-native/icons/cloud-off";
 export { default as CloudUpload } from "lucide-react-native/icons/cloud-upload";
 export { default as Copy } from "lucide-react-native/icons/copy";
 export { default as Delete } from "lucide-react-native/icons/delete";
