@@ -72,7 +72,7 @@ const move = z.object({ assigneeId: uuid.nullable(), date: day.nullable() });
 
 function moveTargetProblem({ assigneeId, date }, needsWorker) {
   if (assigneeId) return null;
-  if (needsWorker) return "Choose a worker. The earlier one has left";
+  if (needsWorker) return "Choose a worker who is still in the company";
   return !date && "Choose a worker, a day or both";
 }
 

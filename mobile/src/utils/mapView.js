@@ -5,7 +5,11 @@ const WORLD = 512;
 const CLOSEST_ZOOM = 15;
 // The projection has no poles.
 const FURTHEST_LAT = 85;
-const WIDEST_GAP_IN_LEGS = 2;
+// An empty stretch of more than this many usual drives is drawn shorter, as a
+// share of the rest of the route: enough to keep a far stop's pin on its own.
+const LONG_GAP_IN_LEGS = 2;
+const LONG_GAP_SHARE = 0.4;
+const MOST_STRETCH = 2;
 
 const RADIANS = Math.PI / 180;
 
@@ -21,29 +25,32 @@ function project({ lat, lng }) {
   };
 }
 
-function extentOf(values) {
+/** `fit` is the scale at which the values fill `room`. */
+function extentOf(values, room) {
   const [least, most] = [Math.min(...values), Math.max(...values)];
-  return { middle: (least + most) / 2, span: most - least };
+  return { middle: (least + most) / 2, fit: room / (most - least) };
 }
 
 function frameOf(points, { width, height, margin }) {
-  const across = extentOf(points.map(({ x }) => x));
-  const down = extentOf(points.map(({ y }) => y));
-  const scale = Math.min(
-    (width - 2 * margin) / across.span,
-    (height - 2 * margin) / down.span,
-    2 ** CLOSEST_ZOOM,
+  const across = extentOf(
+    points.map(({ x }) => x),
+    width - 2 * margin,
   );
-  return { x: across.middle, y: down.middle, scale };
+  const down = extentOf(
+    points.map(({ y }) => y),
+    height - 2 * margin,
+  );
+  const scale = Math.min(across.fit, down.fit, 2 ** CLOSEST_ZOOM);
+  return { across, down, scale };
 }
 
 /** The `{centre, zoom}` that shows every place, `margin` inside a box's edges. */
 export function viewOf(places, box) {
-  const { x, y, scale } = frameOf(places.map(project), box);
+  const { across, down, scale } = frameOf(places.map(project), box);
   return {
     centre: {
-      lng: (x / WORLD) * 360,
-      lat: Math.atan(Math.sinh((-y / WORLD) * 2 * Math.PI)) / RADIANS,
+      lng: (across.middle / WORLD) * 360,
+      lat: Math.atan(Math.sinh((-down.middle / WORLD) * 2 * Math.PI)) / RADIANS,
     },
     zoom: Math.log2(scale),
   };
@@ -64,17 +71,22 @@ function usualLeg(points) {
   return legs[Math.floor(legs.length / 2)] ?? 0;
 }
 
-/** For each value, how much to take out so that no gap below it is wider. */
-function excessOf(values, widestGap) {
-  const sorted = [...new Set(values)].sort((a, b) => a - b);
-  const excess = new Map();
-  let total = 0;
-  for (const [at, value] of sorted.entries()) {
-    total += Math.max(0, value - (sorted[at - 1] ?? value) - widestGap);
-    excess.set(value, total);
-  }
-  return values.map((value) => excess.get(value));
+/** The points again, with each gap along an axis as wide as `redraw` says. */
+function respaced(points, redraw) {
+  const [xs, ys] = ["x", "y"].map((axis) => {
+    const values = points.map((point) => point[axis]).sort((a, b) => a - b);
+    const places = new Map();
+    let place = 0;
+    for (const [at, value] of values.entries()) {
+      place += redraw(value - (values[at - 1] ?? value));
+      places.set(value, place);
+    }
+    return places;
+  });
+  return points.map(({ x, y }) => ({ x: xs.get(x), y: ys.get(y) }));
 }
+
+const sizeOf = (points) => Math.max(...points.flatMap(({ x, y }) => [x, y]));
 
 /**
  * `points` are the places of a route, from a box's top left corner. Empty
@@ -83,24 +95,23 @@ function excessOf(values, widestGap) {
  */
 export function sketchOf(places, box) {
   const real = places.map(project);
-  const widestGap = WIDEST_GAP_IN_LEGS * usualLeg(real);
-  const [left, up] = ["x", "y"].map((axis) =>
-    excessOf(
-      real.map((point) => point[axis]),
-      widestGap,
-    ),
-  );
-  const drawn = real.map(({ x, y }, at) => ({
-    x: x - left[at],
-    y: y - up[at],
-  }));
-  const frame = frameOf(drawn, box);
+  const longGap = LONG_GAP_IN_LEGS * usualLeg(real);
+  const rest = sizeOf(respaced(real, (gap) => (gap > longGap ? 0 : gap)));
+  let toScale = true;
+  const drawn = respaced(real, (gap) => {
+    const width = gap > longGap ? Math.min(gap, LONG_GAP_SHARE * rest) : gap;
+    toScale &&= width === gap;
+    return width;
+  });
+  const { across, down, scale } = frameOf(drawn, box);
+  const fitted = (value, { middle, fit }) =>
+    (value - middle) * Math.min(fit, toScale ? scale : MOST_STRETCH * scale);
   return {
     points: drawn.map(({ x, y }) => ({
-      x: box.width / 2 + (x - frame.x) * frame.scale,
-      y: box.height / 2 + (y - frame.y) * frame.scale,
+      x: box.width / 2 + fitted(x, across),
+      y: box.height / 2 + fitted(y, down),
     })),
-    toScale: [...left, ...up].every((excess) => excess === 0),
+    toScale,
   };
 }
 
