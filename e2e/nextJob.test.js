@@ -25,7 +25,7 @@ test("not downloaded, no jobs and all done are three different screens", async (
   const app = await startApp(t);
   const company = await startCompany(app.server);
   app.server.faults.fail("GET /sync/pull");
-  const phone = await app.openPhone(company.worker);
+  const phone = await app.openPhone(company.dispatcher);
   await phone.see("Your route hasn't downloaded yet");
   await phone.tap("Refresh");
   await phone.see("The office can't be reached");
@@ -33,8 +33,13 @@ test("not downloaded, no jobs and all done are three different screens", async (
   app.server.faults.clear();
   await phone.tap("Refresh");
   await phone.see("No jobs assigned today");
+  await phone.tap("Go to Office");
+  await phone.page
+    .getByRole("tab", { name: "Office", selected: true })
+    .waitFor();
+  await phone.openTab("Next job");
 
-  await scheduleJob(company);
+  await scheduleJob(company, { worker: company.dispatcher });
   await phone.tap("Refresh");
   await phone.tap("Skip");
   await phone.tap("Skip job");
@@ -43,6 +48,9 @@ test("not downloaded, no jobs and all done are three different screens", async (
   await phone.tap("Skip job");
   await phone.see("All done for today");
   await phone.see("0 completed, 1 skipped.");
+
+  await phone.goOffline();
+  await phone.see("Working offline");
 });
 
 test("Navigate goes to the pin, or by address without one", async (t) => {
