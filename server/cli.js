@@ -1,11 +1,7 @@
 #!/usr/bin/env node
-import { readFileSync } from "node:fs";
 import { program } from "commander";
 import { StartupError } from "./errors.js";
-
-const { version, description } = JSON.parse(
-  readFileSync(new URL("../package.json", import.meta.url)),
-);
+import { manifest } from "./manifest.js";
 
 // Loaded on demand, so that the demo's code is never in a real server.
 const run =
@@ -15,8 +11,8 @@ const run =
 
 program
   .name("field-service")
-  .description(description)
-  .version(version)
+  .description(manifest.description)
+  .version(manifest.version)
   .showHelpAfterError();
 
 program
@@ -48,6 +44,34 @@ Settings, from the environment (docs/server.md has them all):
   APPLE_CLIENT_ID, APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_KEY_FILE`,
   )
   .action(run("serve"));
+
+program
+  .command("backup")
+  .description("copy the whole database, photos included, to one file")
+  .argument("[path]", "a new file, or a folder to put a dated file in", ".")
+  .addHelpText(
+    "after",
+    `
+It uses the server's DATA_DIR or DATABASE_URL, and can run while the server
+does. It never overwrites a file.`,
+  )
+  .action(run("backup"));
+
+program
+  .command("restore")
+  .description("put a backup into the database, and sign everyone out")
+  .argument("<file>", "a file that backup made, from SQLite or PostgreSQL")
+  .option("--replace", "replace a database that holds data")
+  .option("--remove <id...>", "people who have left since the backup")
+  .option("--erase <id...>", "people who have asked to be deleted since")
+  .addHelpText(
+    "after",
+    `
+Stop the server first. It uses the server's DATA_DIR or DATABASE_URL, and
+lists the members with their ids. Phones send back the work that the backup
+lacks. See docs/server.md.`,
+  )
+  .action(run("restore"));
 
 program
   .command("import-addresses")

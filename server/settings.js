@@ -46,14 +46,18 @@ const common = z.object({
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).optional(),
 });
 
-const real = common.extend({
-  HOST: z.string().default("127.0.0.1"),
+const storage = z.object({
+  DATA_DIR: z.string().default("data/server"),
   DATABASE_URL: z
     .url({
       protocol: /^postgres(ql)?$/,
       error: "Expected a postgres:// address",
     })
     .optional(),
+});
+
+const real = common.extend({
+  HOST: z.string().default("127.0.0.1"),
   PUBLIC_URL: z
     .url()
     .transform((url) => new URL(url))
@@ -142,6 +146,12 @@ export function readDemoSettings(environment) {
   };
 }
 
+/** All that a command needs if it only opens the database. */
+export function readStorageSettings(environment) {
+  const env = parse(storage, environment);
+  return { dataDir: env.DATA_DIR, databaseUrl: env.DATABASE_URL };
+}
+
 export function readSettings(environment) {
   const env = parse(real, environment);
   const problems = [...problemsOf(env)];
@@ -150,8 +160,7 @@ export function readSettings(environment) {
     kind: "real",
     host: env.HOST,
     port: env.PORT,
-    dataDir: env.DATA_DIR ?? "data/server",
-    databaseUrl: env.DATABASE_URL,
+    ...readStorageSettings(environment),
     logLevel: env.LOG_LEVEL ?? "info",
     publicUrl: env.PUBLIC_URL?.origin,
     tls: env.TLS_CERT_FILE && {

@@ -2,7 +2,7 @@ import { StartupError } from "../errors.js";
 import { addAddresses } from "../services/geocoding/addAddresses.js";
 import { readAddressFile } from "../services/geocoding/addressFile.js";
 import { pinWaitingSites } from "../services/geocoding/index.js";
-import { readSettings } from "../settings.js";
+import { readStorageSettings } from "../settings.js";
 import { openAnyStorage } from "./storage.js";
 
 const PROGRESS_EVERY = 50_000;
@@ -40,7 +40,7 @@ function explain(error, file) {
 }
 
 export async function importAddresses(file, { replace }) {
-  const db = await openAnyStorage(readSettings(process.env));
+  const db = await openAnyStorage(readStorageSettings(process.env));
   try {
     const counts = await addAddresses(db, readAddressFile(file), {
       replace,

@@ -1,5 +1,5 @@
 import { mkdirSync } from "node:fs";
-import { join } from "node:path";
+import { join, resolve } from "node:path";
 import { openDatabase } from "../database/open.js";
 import { StartupError } from "../errors.js";
 import { stampDatabase } from "../queries/installation.js";
@@ -12,6 +12,29 @@ const WRONG_KIND = {
 export const databaseFile = ({ dataDir }) =>
   join(dataDir, "field-service.sqlite");
 
+export const placeOf = ({ databaseUrl, dataDir }) =>
+  databaseUrl ? "at DATABASE_URL" : `in ${resolve(dataDir)}`;
+
+const CAUSES = [
+  [
+    /Could not locate the bindings file|NODE_MODULE_VERSION/,
+    "SQLite is not built for this Node. Install again, with --allow-scripts=better-sqlite3-multiple-ciphers.",
+  ],
+  [/^corrupted migrations/, "A newer version of field-service made it."],
+];
+
+/** Why a database or a file failed, in words that an operator can act on. */
+function causeOf({ message, code }) {
+  const [, cause] = CAUSES.find(([sign]) => sign.test(message)) ?? [];
+  return cause ?? (message || code);
+}
+
+/** For `catch`: says what could not be done, and why. */
+export const cannot = (what) => (error) => {
+  if (error instanceof StartupError) throw error;
+  throw new StartupError(`Cannot ${what}: ${causeOf(error)}`);
+};
+
 /** For public data, which suits a demo and a real server alike. */
 export async function openAnyStorage(settings) {
   const { databaseUrl: url, dataDir } = settings;
@@ -19,9 +42,7 @@ export async function openAnyStorage(settings) {
     if (!url) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     return await openDatabase({ url, file: databaseFile(settings) });
   } catch (error) {
-    const where = url ? "at DATABASE_URL" : `in ${dataDir}`;
-    const cause = error.message || error.code;
-    throw new StartupError(`Cannot open the database ${where}: ${cause}`);
+    return cannot(`open the database ${placeOf(settings)}`)(error);
   }
 }
 
@@ -31,4 +52,14 @@ export async function openStorage(settings) {
   if ((await stampDatabase(db, settings.kind)) === settings.kind) return db;
   await db.destroy();
   throw new StartupError(WRONG_KIND[settings.kind]);
+}
+
+/** Closes the database that is `opening` once `use` is done with it. */
+export async function withDatabase(opening, use) {
+  const db = await opening;
+  try {
+    return await use(db);
+  } finally {
+    await db.destroy();
+  }
 }

@@ -5,9 +5,14 @@ export async function stampDatabase(db, kind) {
     .values({ id: 1, kind })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  return kindOf(db);
+}
+
+/** "demo" or "real", or nothing before a server has started on it. */
+export async function kindOf(db) {
   const stamp = await db
     .selectFrom("installation")
     .select("kind")
-    .executeTakeFirstOrThrow();
-  return stamp.kind;
+    .executeTakeFirst();
+  return stamp?.kind;
 }

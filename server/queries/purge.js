@@ -1,5 +1,6 @@
-import { sql, SqliteAdapter } from "kysely";
+import { sql } from "kysely";
 import { POSITION_FIELDS } from "../../rules/jobs.js";
+import { isSqlite } from "./tables.js";
 import { chunks } from "./workRows.js";
 
 export const listUsersToPurge = (db, requestedBefore) =>
@@ -86,7 +87,7 @@ export async function deleteExpired(db, { now, sessionsIssuedBefore }) {
 
 /** SQLite's log holds old copies of pages until it is emptied. */
 export async function emptyWriteAheadLog(db) {
-  if (db.getExecutor().adapter instanceof SqliteAdapter) {
+  if (isSqlite(db)) {
     await sql`pragma wal_checkpoint(truncate)`.execute(db);
   }
 }

@@ -30,7 +30,7 @@ async function chooseSuccessor(trx, workspaceId, choice) {
   return first?.role === "dispatcher" ? first.userId : null;
 }
 
-async function stepDown(trx, { userId, workspaceId, choice, now }) {
+export async function stepDown(trx, { userId, workspaceId, choice, now }) {
   const rev = await nextRevision(trx, workspaceId);
   // The role may have changed while this waited for the workspace's lock.
   const membership = await findActiveMembership(trx, userId);

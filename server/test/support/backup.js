@@ -1,25 +1,13 @@
-import { WORK_TABLES, chunks } from "../../queries/workRows.js";
+import { openDatabase } from "../../database/open.js";
+import { describeTables, replaceTables } from "../../queries/tables.js";
 
-const PARENTS_FIRST = ["users", "workspaces", ...Object.keys(WORK_TABLES)];
-
-/** Copies every table. `restore()` puts the copy back behind the server's back. */
+/**
+ * Copies every table into memory. `restore()` puts the copy back behind the
+ * server's back, as a disk snapshot would: unlike the command, it ends no session.
+ */
 export async function takeBackup(db) {
-  const names = (await db.introspection.getTables()).map(({ name }) => name);
-  const tables = [];
-  for (const name of new Set([...PARENTS_FIRST, ...names])) {
-    tables.push([name, await db.selectFrom(name).selectAll().execute()]);
-  }
-  return {
-    restore: () =>
-      db.transaction().execute(async (trx) => {
-        for (const [name] of tables.toReversed()) {
-          await trx.deleteFrom(name).execute();
-        }
-        for (const [name, rows] of tables) {
-          for (const chunk of chunks(rows)) {
-            await trx.insertInto(name).values(chunk).execute();
-          }
-        }
-      }),
-  };
+  const copy = await openDatabase({ file: ":memory:" });
+  const tables = await describeTables(copy);
+  await replaceTables({ from: db, to: copy, tables });
+  return { restore: () => replaceTables({ from: copy, to: db, tables }) };
 }

@@ -4,6 +4,8 @@ import { openDatabase } from "../../database/open.js";
 
 const adminUrl = process.env.TEST_DATABASE_URL;
 
+export const isOnPostgres = Boolean(adminUrl);
+
 async function asAdmin(statement) {
   const client = new pg.Client(adminUrl);
   await client.connect();
@@ -14,21 +16,26 @@ async function asAdmin(statement) {
   }
 }
 
+export async function createPostgresDatabase() {
+  const name = `test_${randomUUID().replaceAll("-", "")}`;
+  await asAdmin(`create database ${name}`);
+  const url = Object.assign(new URL(adminUrl), { pathname: name }).href;
+  return { url, drop: () => asAdmin(`drop database ${name} with (force)`) };
+}
+
 /** An empty database: on PostgreSQL if TEST_DATABASE_URL is set, else in memory. */
 export async function openTestDatabase() {
   if (!adminUrl) {
     const db = await openDatabase({ file: ":memory:" });
     return { db, close: () => db.destroy() };
   }
-  const name = `test_${randomUUID().replaceAll("-", "")}`;
-  await asAdmin(`create database ${name}`);
-  const url = Object.assign(new URL(adminUrl), { pathname: name }).href;
+  const { url, drop } = await createPostgresDatabase();
   const db = await openDatabase({ url });
   return {
     db,
     async close() {
       await db.destroy();
-      await asAdmin(`drop database ${name} with (force)`);
+      await drop();
     },
   };
 }

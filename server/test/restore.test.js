@@ -1,0 +1,136 @@
+// The real serve, backup and restore commands, with the app's own sync code.
+import assert from "node:assert/strict";
+import { join } from "node:path";
+import { test } from "node:test";
+import { assertBadge, work } from "../../mobile/test/data/support/crew.js";
+import { openPhone } from "../../mobile/test/data/support/phone.js";
+import { findUser, updateUser } from "../queries/users.js";
+import { listEveryMember } from "../services/restore.js";
+import { keepHouse } from "../tasks/housekeeping.js";
+import { ok, refused } from "./support/client.js";
+import { scratchFolder } from "./support/command.js";
+import { dumpDatabase } from "./support/database.js";
+import { createInstallation, signInAgain } from "./support/installation.js";
+import { startCompany } from "./support/people.js";
+import { pull, scheduleJob } from "./support/work.js";
+
+const rolesIn = async ({ db }) =>
+  Object.fromEntries(
+    (await listEveryMember(db)).map(({ displayName, role }) => [
+      displayName,
+      role,
+    ]),
+  );
+
+async function workAt(owner) {
+  const { jobs, visits, results, photos } = await pull(owner);
+  const bytes = [];
+  for (const { remoteUrl } of photos)
+    bytes.push(await ok(owner.get(remoteUrl)));
+  const statuses = jobs.map(({ id, status }) => `${id} ${status}`).sort();
+  return { statuses, visits, results, photos, bytes };
+}
+
+test("a backup at 9, a completion at 10 and a restore at 11", async (t) => {
+  const file = join(scratchFolder(t), "nine.sqlite");
+  const server = await createInstallation(t);
+  await server.serve();
+  const company = await startCompany(server);
+  const { owner, worker, dispatcher } = company;
+  const leaver = await company.hire("Lee Leaver");
+  const demoted = await company.hire("Dee Demoted", "dispatcher");
+  const erased = await company.hire("Quillon Vex");
+  const returner = await company.hire("Rae Returner");
+  await ok(returner.post("/me/delete-request"));
+  const { code } = await ok(owner.post("/invite-codes", { maxUses: 9 }));
+  const [early, late] = [
+    await scheduleJob(company),
+    await scheduleJob(company),
+  ];
+  const phone = await openPhone(server, worker);
+  t.after(phone.close);
+  await work(phone, early);
+  await phone.sync();
+
+  await server.run(["backup", file]);
+  const atNine = await workAt(owner);
+
+  await work(phone, late);
+  await phone.sync();
+  const atTen = await workAt(owner);
+  assert.deepEqual([atNine.bytes.length, atTen.bytes.length], [2, 4]);
+  await ok(returner.post("/workspaces/join", { code }));
+  await ok(owner.delete(`/members/${leaver.user.id}`));
+  await ok(owner.patch(`/members/${demoted.user.id}`, { role: "worker" }));
+  await ok(owner.post("/workspaces/hand-over", { userId: dispatcher.user.id }));
+  await ok(owner.post("/workspaces/leave"));
+  await ok(erased.post("/me/delete-request"));
+  await updateUser(server.db, erased.user.id, {
+    deleteRequestedAt: "2020-01-01T00:00:00.000Z",
+  });
+  await keepHouse(server.context);
+  await server.stop();
+
+  assert.match(await server.run(["restore", file], 1), /holds data.*--replace/);
+  const report = await server.run(["restore", file, "--replace"]);
+  await server.serve();
+
+  await t.test("nobody gets back what was taken from them", async () => {
+    assert.deepEqual(await rolesIn(server), {
+      "Dana Dispatcher": "owner",
+      "Walt Worker": "worker",
+      "Dee Demoted": "worker",
+    });
+    assert.match(report, /removed +Lee Leaver \(worker in the backup\)/);
+    assert.match(
+      report,
+      new RegExp(`${worker.user.id} +worker +Walt Worker\n`),
+    );
+    assert.doesNotMatch(report + (await dumpDatabase(server.db)), /Quillon/);
+    const { deleteRequestedAt } = await findUser(server.db, returner.user.id);
+    assert.equal(deleteRequestedAt, null);
+
+    await refused(dispatcher.get("/me"), 401, "session_expired");
+    const { refreshToken } = dispatcher;
+    await refused(
+      leaver.post("/auth/refresh", { refreshToken }),
+      401,
+      "refresh_refused",
+    );
+    const newcomer = await server.signIn("Nia New");
+    await refused(
+      newcomer.post("/workspaces/join", { code }),
+      400,
+      "code_not_valid",
+    );
+  });
+
+  await t.test("the completion and its photos come back, once", async () => {
+    const office = await signInAgain(server, dispatcher);
+    assert.deepEqual(await workAt(office), atNine);
+    await phone.relaunch();
+    await phone.sync();
+    await phone.signIn(await signInAgain(server, worker));
+    await phone.sync();
+    assertBadge(phone, 0);
+    assert.deepEqual(await workAt(office), atTen);
+    assert.deepEqual(phone.errors, []);
+  });
+
+  await t.test(
+    "on a new disk, the operator is asked who has left",
+    async (t) => {
+      const fresh = await createInstallation(t, { onPostgres: false });
+      const words = ["--remove", leaver.user.id, "--erase", erased.user.id];
+      const warning = await fresh.run(["restore", file, ...words]);
+      assert.match(warning, /after the backup is back/);
+      assert.match(warning, /removed +Quillon Vex .*asked to be deleted/);
+      assert.deepEqual(await rolesIn(fresh), {
+        "Olive Owner": "owner",
+        "Dana Dispatcher": "dispatcher",
+        "Walt Worker": "worker",
+        "Dee Demoted": "dispatcher",
+      });
+    },
+  );
+});
