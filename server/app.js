@@ -4,6 +4,7 @@ import { recordingNotifier } from "./external/notify.js";
 import { authentication } from "./plugins/authentication.js";
 import { bodies } from "./plugins/bodies.js";
 import { loggerOptions, requestLog } from "./plugins/logging.js";
+import { openApi } from "./plugins/openApi.js";
 import { rateLimits } from "./plugins/rateLimits.js";
 import { refusals, sendRefusal } from "./plugins/refusals.js";
 import { authRoutes } from "./routes/auth.js";
@@ -68,7 +69,7 @@ export async function buildApp({
     log: app.log,
   });
 
-  for (const plugin of [...guards, ...PLUMBING, ...ROUTES]) {
+  for (const plugin of [...guards, ...PLUMBING, openApi, ...ROUTES]) {
     await app.register(plugin);
   }
   return app;

@@ -10,9 +10,18 @@ const describeError = (error) => ({
   frames: error.stack?.match(/^ {4}at .*:\d+:\d+\)?$/gm)?.map((f) => f.trim()),
 });
 
+/** Libraries log an error with no words, or with its own, which pino then prints. */
+function withoutErrorMessage([first, ...rest], write) {
+  const error = first instanceof Error ? first : first?.err;
+  const [words = error?.message] = rest;
+  const isQuoted = error && words === error.message;
+  write.apply(this, isQuoted ? [first, "failed"] : [first, ...rest]);
+}
+
 export const loggerOptions = ({ logLevel, logStream }) => ({
   level: logLevel,
   stream: logStream,
+  hooks: { logMethod: withoutErrorMessage },
   serializers: {
     err: describeError,
     req: ({ method }) => ({ method }),

@@ -29,8 +29,10 @@ const collectRoutes = fastifyPlugin(async (app) => {
   app.addHook("onRoute", (route) => all.push(route));
   app.addHook("onReady", async () => {
     for (const { method, url, config } of all) {
-      if (method === "HEAD") continue;
-      routes[config?.public ? "public" : "signedIn"].push(`${method} ${url}`);
+      const list = routes[config?.public ? "public" : "signedIn"];
+      for (const verb of [method].flat()) {
+        if (verb !== "HEAD") list.push(`${verb} ${url}`);
+      }
     }
   });
 });

@@ -86,6 +86,10 @@ test("the log holds no name, token, code or query, even after a crash", async (t
   const crash = await refused(company.owner.get("/me"), 500, "server_error");
   assert.doesNotMatch(crash.message, /Quillon/);
 
+  // As Fastify logs a reply that was sent twice, and its compressor a broken stream.
+  server.app.log.warn({ err: new Error(`Already sent in /join/${code}`) });
+  server.app.log.error(new Error("Invalid input: Quillon Vex"));
+
   const text = log.join("");
   assert.match(text, /"route":"\/join\/:code"/);
   assert.match(text, /"frames":\["at /);

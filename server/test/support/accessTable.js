@@ -21,6 +21,12 @@ const ANY_OFFICE = ["rival", ...OFFICE];
 /** These need no session. Their own tests cover what they refuse. */
 export const PUBLIC_ROUTES = [
   "GET /health",
+  "GET /docs/",
+  "GET /docs/json",
+  "GET /docs/yaml",
+  "GET /docs/static/*",
+  "GET /docs/static/index.html",
+  "GET /docs/static/swagger-initializer.js",
   "GET /privacy",
   "GET /typeface.woff2",
   "GET /join/:code",
