@@ -26,6 +26,15 @@ function hashSources() {
   return hash.digest("hex");
 }
 
+// For `npm install -g <git URL>`, npm installs no build tools, and then leaves a
+// link to a clone that it has deleted.
+if (process.env.npm_config_global && !existsSync(join(root, "node_modules"))) {
+  console.error(
+    "npm cannot install this globally from git. Run `npm pack <git URL>`, and install the file that it makes.",
+  );
+  process.exit(1);
+}
+
 const stamp = hashSources();
 if (!existsSync(stampFile) || readFileSync(stampFile, "utf8") !== stamp) {
   const built = run("npx", ["expo", "export", "--platform", "web"], {
