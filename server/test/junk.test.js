@@ -32,7 +32,11 @@ const contents = starters.map(({ content }) => content);
 
 const routes = [];
 const collectRoutes = fastifyPlugin(async (app) => {
-  app.addHook("onRoute", (route) => routes.push(route));
+  app.addHook("onRoute", (route) => {
+    for (const method of [route.method].flat()) {
+      routes.push({ ...route, method });
+    }
+  });
 });
 const server = await startTestServer({ guards: [collectRoutes] });
 after(server.close);
