@@ -59,7 +59,7 @@ async function trouble({ app, phone, stop, peek, back }, { owner, worker }) {
   await pushAll(owner, [item("job", id, { assigneeId: owner.user.id })]);
   await phone.goOnline();
   await phone.see("Conflicts");
-  await stop("Sync status, refused", "refused");
+  await stop("Sync status, refused", /^Discard$/);
   await peek("Discard a refused item", "Keep it", "Discard");
 
   await app.server.db.deleteFrom("sessionTokens").execute();

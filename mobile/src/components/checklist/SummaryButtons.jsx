@@ -22,10 +22,10 @@ function StillToDo({ missing, onOpen }) {
     <Touchable
       guarded
       accessibilityHint="Opens the first missing step"
-      className="flex-row items-center gap-2 rounded-field bg-redGround px-4"
+      className="flex-row items-center gap-2 rounded-field bg-redGround px-4 py-1"
       onPress={() => onOpen(missing[0].id)}
     >
-      <Text variant="caption" tone="red" numberOfLines={2} className="flex-1">
+      <Text variant="caption" tone="red" numberOfLines={3} className="flex-1">
         {missingWords(missing)}
       </Text>
       <Icon icon={ChevronRight} tone="red" />
