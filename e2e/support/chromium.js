@@ -23,17 +23,26 @@ export const findChromium = () =>
     process.env.PATH.split(delimiter).map((folder) => join(folder, name)),
   ).find(existsSync);
 
+// Debian's Chromium with no window code starts on about half the processor time.
+const SHELL = "/usr/lib/chromium/chromium-headless-shell";
+
+/** The shell has no way to refuse the camera, so it runs only phones that are allowed it. */
+const suitsShell = ({ permissions }) =>
+  permissions?.includes("camera") && !process.env.CHROMIUM && existsSync(SHELL);
+
 /** A browser of its own on a profile folder. `options` are Playwright's. */
 export function launchChromium(profile, options) {
   const executablePath = findChromium();
   if (!executablePath) {
     throw new Error("Install Chromium, or set CHROMIUM to its path.");
   }
-  return chromium.launchPersistentContext(profile, {
-    executablePath,
-    args: FLAGS,
-    ...options,
-  });
+  const browser = suitsShell(options)
+    ? {
+        executablePath: SHELL,
+        args: [...FLAGS, "--use-fake-ui-for-media-stream"],
+      }
+    : { executablePath, args: FLAGS };
+  return chromium.launchPersistentContext(profile, { ...browser, ...options });
 }
 
 /** Ends a browser with no chance to save, as a phone ends an app. */
