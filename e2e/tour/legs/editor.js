@@ -35,6 +35,7 @@ async function rows({ stop, look, peek, press, back }) {
   await peek("Add a step", "Signature", /^Add$/);
   await look("Reorder steps", "Sections", "Reorder");
   await peek("Legal record", "Years to keep", "Legal record");
+  await peek("Convert to metric", "metric?", "Convert to metric");
   await stop("Edit a section", "Section title", "Section:");
   await peek("Delete a section", /^Keep its/, /^Delete$/);
   await back();
@@ -44,6 +45,11 @@ async function rows({ stop, look, peek, press, back }) {
     for (const topic of topics) await peek(topic, topic, topic);
     await back();
   }
+  await press(step("Chemicals added"));
+  await stop("Edit a product", /^Delete this/, "Liquid chlorine");
+  await press(/^More$/, "Suggested doses");
+  await peek("Edit a dose", "Delete this dose", "Liquid chlorine");
+  await back();
   await look("Edit a photo step", "Duplicate", step("After photo"));
   await press(step("Sanitiser"));
   await peek("Delete an option", "depend", /^(Remove|Delete) option 1/i);

@@ -29,7 +29,7 @@ async function emptyCompany({ stop, look, peek, press, back, type }) {
   await stop("Start a company", "Company name", "Start a company");
   await type("Company name", "Newcomb Window Care");
   await peek("Discard changes", "Keep editing", "Go back");
-  await stop("Office, first day", "Day board", "Create company");
+  await stop("Office, first day", /^Step 1 of/, "Create company");
   await look("Needs attention, empty", /^Nothing/, "Needs attention");
   await look("Day board, empty", /^No jobs/, "Day board");
   await look("Finished jobs, empty", /^No /, "Finished jobs");

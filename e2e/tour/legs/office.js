@@ -14,6 +14,7 @@ async function planning({ stop, look, peek, press, back }) {
   await peek("Delete job", "Delete this job?", "Delete job");
   await back();
   await stop("Skipped job", "Reopen job", /Marta Lindqvist/);
+  await peek("Reopen from the board", "Reopen this job?", "Reopen job");
   await back();
   await stop("New job", "New job", "Add job");
   await peek("Choose a site", "Heron Way", "Site:");
@@ -30,7 +31,9 @@ async function customers({ stop, look, peek, press, back }) {
   await stop("Customer", "Add a site", /Castellanos/);
   await peek("Delete customer", /^Delete .*\?/, "Delete customer");
   await look("Edit customer", "Save customer", "Edit customer");
-  await look("Edit site", "Save site", "Edit 77");
+  await stop("Edit site", "Save site", "Edit 77");
+  await peek("Delete site", /^Delete 77/, "Delete site");
+  await back();
   await stop("Site log", "Free chlorine", "Site log");
   await stop("Site facts", "Rename or retire", "Facts");
   await peek("Correct a fact", /^Save/, "Volume");
