@@ -39,6 +39,10 @@ export const instant = z.iso
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
+/** Listing every fault of a request that is full of them would take seconds. */
+export const parseToFirstFault = (schema, value) =>
+  schema.safeParse(value, { abortEarly: true });
+
 /** "steps.2.label: This can't be empty", for the first few faults. */
 export const describeIssues = (issues) =>
   issues

@@ -1,6 +1,16 @@
 import compress from "@fastify/compress";
 import fastifyPlugin from "fastify-plugin";
-import { validatorCompiler } from "fastify-type-provider-zod";
+import { describeIssues, parseToFirstFault } from "../../rules/fields.js";
+import { refusal } from "../errors.js";
+
+const validatorCompiler =
+  ({ schema }) =>
+  (input) => {
+    const { data, error } = parseToFirstFault(schema, input);
+    return error
+      ? { error: refusal("invalid_request", describeIssues(error.issues)) }
+      : { value: data };
+  };
 
 /** JSON in and out: compressed, checked by zod, and never cached. */
 export const bodies = fastifyPlugin(async (app) => {

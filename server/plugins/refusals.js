@@ -1,5 +1,4 @@
 import fastifyPlugin from "fastify-plugin";
-import { describeIssues } from "../../rules/fields.js";
 import { Refusal, refusal } from "../errors.js";
 
 const CODE_FOR_STATUS = {
@@ -9,18 +8,9 @@ const CODE_FOR_STATUS = {
   415: "unsupported_type",
 };
 
-const asIssue = ({ instancePath, message }) => ({
-  path: instancePath.split("/").filter(Boolean),
-  message,
-});
-
 /** Turns any failure into one from the catalogue, and logs the unexpected. */
 export function asRefusal(error, request) {
   if (error instanceof Refusal) return error;
-  if (error.validation) {
-    const issues = error.validation.map(asIssue);
-    return refusal("invalid_request", describeIssues(issues));
-  }
   if (error.statusCode >= 400 && error.statusCode < 500) {
     const code = CODE_FOR_STATUS[error.statusCode] ?? "invalid_request";
     return refusal(code, error.message);

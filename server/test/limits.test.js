@@ -54,12 +54,17 @@ describe("past a limit", () => {
     assert.match(reply.body.message, /^trades: Too big/);
   });
 
-  test("an item is read only as far as its first fault", async () => {
+  test("an item or a body is read only as far as its first fault", async () => {
     const basis = { memory: Array(1000).fill({}) };
     const [{ message }] = await push(company.worker, [
       item("job", randomUUID(), { basis }),
     ]);
     assert.match(message, /^basis\.memory\.0\.key: [^;]+$/);
+    const { body } = await company.owner.put(`/templates/${randomUUID()}`, {
+      name: "Empty steps",
+      steps: Array(100).fill({}),
+    });
+    assert.match(body.message, /^steps\.0\.type: [^;]+$/);
   });
 
   test("a part is refused a kind that no visit could name", async () => {

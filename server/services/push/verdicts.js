@@ -1,6 +1,6 @@
 // A handler throws one of these before it changes anything, which leaves the
 // other items of the push free to go on.
-import { describeIssues } from "../../../rules/index.js";
+import { describeIssues, parseToFirstFault } from "../../../rules/index.js";
 
 export class Rejected extends Error {
   status = "rejected";
@@ -37,8 +37,7 @@ export function waitIfRestored({ afterRestore }, field) {
 export const invalid = (message) => new Rejected("invalid", message);
 
 export function parseOrReject(schema, value) {
-  // Listing every fault of a request full of them would take many seconds.
-  const parsed = schema.safeParse(value, { abortEarly: true });
+  const parsed = parseToFirstFault(schema, value);
   if (!parsed.success) throw invalid(describeIssues(parsed.error.issues));
   return parsed.data;
 }
