@@ -20,7 +20,10 @@ export const LEGS = { newcomer, route, checklist, office, editor };
  * `visit({name, phone, ms})` in each state once that has come to rest. `ms` runs
  * from the state's last tap until it showed. `phoneOptions` are `openPhone`'s.
  */
-export async function takeLeg(leg, visit, phoneOptions) {
+export const takeLeg = (leg, ...rest) => takeTour(LEGS[leg], ...rest);
+
+/** The same for any function that is written as a leg. */
+export async function takeTour(walk, visit, phoneOptions) {
   const guards = [fastifyPlugin(prepareSampleCompany), spoilNotes];
   const app = await startApp(null, { guards });
   const sample = (role) => {
@@ -29,7 +32,7 @@ export async function takeLeg(leg, visit, phoneOptions) {
   };
   try {
     const phone = await app.openPhone(null, phoneOptions);
-    await LEGS[leg]({ app, phone, sample, ...guideOn(phone, visit) });
+    await walk({ app, phone, sample, ...guideOn(phone, visit) });
   } finally {
     await app.close();
   }
