@@ -7,6 +7,7 @@ import {
   unitSize,
 } from "./chemicals.js";
 import { conditionHolds } from "./conditions.js";
+import { groupBy } from "./memory.js";
 import { formatAmount, isOutside, roundTo } from "./numbers.js";
 import { FLUID_OUNCES_IN_A_GALLON, fluidOuncesIn } from "./units.js";
 import { isBromineWater, mixingWarning } from "./water.js";
@@ -126,8 +127,11 @@ function inputsChanged(row, step, itemOf) {
   );
 }
 
-/** What a materials step advises, given the rows recorded so far. */
-export function adviseDoses(step, rows, scope) {
+const rowsOf = ({ value }) => value ?? [];
+
+function adviceFor(item, scope) {
+  const { step } = item;
+  const rows = rowsOf(item);
   const isRecorded = (productId) =>
     rows.some((row) => row.productId === productId);
   const suggestions = [];
@@ -147,18 +151,39 @@ export function adviseDoses(step, rows, scope) {
     }
   }
 
-  const inPlay = [...rows, ...suggestions.map(({ row }) => row)].map((row) => {
+  return {
+    suggestions,
+    gaps,
+    warning: null,
+    rowsToCheck: rows.flatMap((row, index) =>
+      inputsChanged(row, step, scope.itemOf) ? [index] : [],
+    ),
+  };
+}
+
+function productsInPlay(item) {
+  const { step, doses } = item;
+  const suggested = doses.suggestions.map(({ row }) => row);
+  return [...rowsOf(item), ...suggested].map((row) => {
     const dose = step.doses.find(
       ({ productId }) => productId === row.productId,
     );
     return { ...CHEMICALS[dose?.chemical], name: row.name };
   });
-  return {
-    suggestions,
-    gaps,
-    warning: mixingWarning(inPlay),
-    rowsToCheck: rows.flatMap((row, index) =>
-      inputsChanged(row, step, scope.itemOf) ? [index] : [],
-    ),
-  };
+}
+
+/** Gives each asked materials item its `doses`. `scopeOf(part)` is what it may read. */
+export function adviseDoses(items, scopeOf) {
+  const asked = items.filter(
+    ({ step, state }) => step.type === "materials" && state === "asked",
+  );
+  for (const [part, steps] of groupBy(asked, (item) => item.part)) {
+    for (const item of steps) item.doses = adviceFor(item, scopeOf(part));
+    // One water takes the products of all its steps.
+    const products = steps.map(productsInPlay);
+    const warning = mixingWarning(products.flat());
+    for (const [at, item] of steps.entries()) {
+      if (products[at].length > 0) item.doses.warning = warning;
+    }
+  }
 }

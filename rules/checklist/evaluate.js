@@ -101,13 +101,10 @@ function buildItems(template, { parts, memory }, slotFor) {
   // Last, since an answer further down can also forbid a dose.
   const items = [...itemsById.values()];
   const memoryByPart = groupBy(memory, ({ partId }) => partId ?? null);
-  for (const item of items) {
-    if (item.step.type !== "materials" || item.state !== "asked") continue;
-    item.doses = adviseDoses(item.step, item.value ?? [], {
-      ...scopeOf(item.part),
-      memory: () => latestMemory(memoryByPart.get(item.part?.id ?? null) ?? []),
-    });
-  }
+  adviseDoses(items, (part) => ({
+    ...scopeOf(part),
+    memory: () => latestMemory(memoryByPart.get(part?.id ?? null) ?? []),
+  }));
   return items;
 }
 

@@ -3,7 +3,7 @@
 const BROMINE = /bromi[nd]/i;
 const SALT = /^salt/i;
 const ACID =
-  /muriatic|hydrochloric|bisul(f|ph)ate|sul(f|ph)uric|^(\W*|.*\b(dry|pool|liquid) )acid\b|\bph[ -]?(down|minus|reducer|decreaser)/i;
+  /muriatic|hydrochloric|bisul(f|ph)ate|sul(f|ph)uric|(?<!cyanuric )\bacid\b|\bph[ -]?(down|minus|reducer|decreaser|[-−–](?! ?\w))/i;
 const SANITISER = /chlorine|chlorinat|hypo|(di|tri)-?chlor|bleach|shock|bromi/i;
 
 const SAYS = {

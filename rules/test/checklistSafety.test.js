@@ -82,7 +82,11 @@ test("products that must not meet bring a warning, listed or typed in", () => {
     assert.match(warningFor([name], { "Pool: Alkalinity": 150 }), /acid/, name);
     assert.match(warningFor([name, "pH Down"]), /acid/, name);
   }
+  for (const name of ["Citric acid", "Spa acid", "Sulfamic Acid", "pH-"]) {
+    assert.match(warningFor(["Cal-hypo", name]), /acid/, name);
+  }
   assert.match(warningFor(["Cal-hypo", "Chlorine tablets"]), /one another/);
+  assert.equal(warningFor(["Trichloroisocyanuric acid", "pH-Up"]), null);
   assert.equal(warningFor(["Cal-hypo", "Cyanuric acid"]), null);
   assert.equal(warningFor(["Calcium chloride", "Hydrochloric acid"]), null);
 });
@@ -154,6 +158,24 @@ test("bromine water gets no chlorine dose, whichever way the site says so", () =
   ];
   for (const visit of dosed)
     assert.equal(adviceIn(visit).suggestions.length, 1);
+});
+
+test("acid in one step and chlorine in another warn in both, for that water alone", () => {
+  const materials = [{ name: "Muriatic acid", amount: 8, unit: "fl oz" }];
+  const visit = startVisit({
+    template: ownChecklist({}, step("materials", "Balancers")),
+  })
+    .addParts("water", "Pool", "Spa")
+    .answer({
+      "Pool: Volume": 15_000,
+      "Pool: Level": 1,
+      "Pool: Balancers": { materials },
+      "Spa: Balancers": { materials },
+    });
+  const warningIn = (title) => visit.item(title).doses.warning;
+  assert.match(warningIn("Pool: Chemicals added"), /Never mix acid/);
+  assert.match(warningIn("Pool: Balancers"), /Never mix acid/);
+  assert.equal(warningIn("Spa: Balancers"), null);
 });
 
 test("acid needs a true pH, even with no typo guard", () => {
