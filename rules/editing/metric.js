@@ -1,5 +1,5 @@
 // Turns a draft in US units into one in metric units, numbers and all.
-import { roundTo } from "../checklist/numbers.js";
+import { isOutside, roundTo } from "../checklist/numbers.js";
 import {
   GRAMS_IN_AN_OUNCE,
   LITRES_IN_A_GALLON,
@@ -45,11 +45,18 @@ export function metricChanges({ rows }) {
 const limit = (value) =>
   Number(roundTo(value, Math.abs(value) < 1 ? 2 : 1).toPrecision(3));
 const pick = (value) => Number(roundTo(value, 1).toPrecision(2));
+const wholeDegrees = (value) => roundTo(value, 0);
+
+const NAMES_A_DIFFERENCE =
+  /super[ -]?heat|sub[ -]?cool|\b(rise|drop|delta|differen\w+|temp\w* split)\b|Δ/i;
+
+const isDifference = ({ calculation, label }) =>
+  calculation?.formula === "difference" || NAMES_A_DIFFERENCE.test(label);
 
 /** A difference has no zero to move: a split of 18 °F is one of 10 °C. */
 function converter(step) {
   const { factor, zero = 0 } = metricFor(step.unit);
-  const offset = step.calculation?.formula === "difference" ? 0 : zero;
+  const offset = isDifference(step) ? 0 : zero;
   return (held, round = limit) => {
     const value = typedNumber(held);
     return Number.isFinite(value) ? round((value - offset) * factor) : held;
@@ -63,9 +70,15 @@ function metricReading(step, convert) {
     min: convert(range.min),
     max: convert(range.max),
   });
-  const picks = step.picks.map((each) =>
-    convert(each, zero ? (degrees) => roundTo(degrees, 0) : pick),
-  );
+  const ranges = [step, ...step.ranges].map(withEnds);
+  // A round number, unless that would take the pick into or out of a range.
+  const picks = step.picks.map((each) => {
+    const close = convert(each);
+    const round = convert(each, zero ? wholeDegrees : pick);
+    const crosses = (range) =>
+      isOutside(round, range) !== isOutside(close, range);
+    return ranges.some(crosses) ? close : round;
+  });
   return {
     ...withEnds(step),
     unit,

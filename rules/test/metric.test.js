@@ -8,7 +8,7 @@ import {
   metricChanges,
   starters,
 } from "../index.js";
-import { starterContent } from "./support/templates.js";
+import { starterContent, step, templateOf } from "./support/templates.js";
 import { startVisit } from "./support/visit.js";
 
 const metric = (content) => contentOfDraft(inMetric(draftOf(content)));
@@ -71,4 +71,32 @@ test("a condition's temperature moves with the scale, and a difference only shri
   });
   const { value, range } = visit.item("Temperature split");
   assert.deepEqual([value, range], [10, { min: 7.8, max: 11.1 }]);
+});
+
+const metricReading = (label, fields) =>
+  metric(templateOf(step("reading", label, fields))).steps[0];
+
+test("a difference that is read off a gauge only shrinks too", () => {
+  const rangeOf = (label) => {
+    const { min, max } = metricReading(label, { unit: "°F", min: 9, max: 18 });
+    return [min, max];
+  };
+  for (const label of ["Superheat", "Sub-cooling", "Temp rise", "Delta T"]) {
+    assert.deepEqual(rangeOf(label), [5, 10], label);
+  }
+  for (const label of ["Freezer", "Sunrise temperature", "Mini-split outlet"]) {
+    assert.deepEqual(rangeOf(label), [-12.8, -7.8], label);
+  }
+});
+
+test("a quick pick stays on its side of a range's end", () => {
+  const cases = [
+    [{ unit: "in", min: 4, picks: [3, 4] }, [7.6, 10.2]],
+    [{ unit: "°F", max: 41, min: 38, picks: [36, 38, 41] }, [2, 3.3, 5]],
+    [{ unit: "psi", max: 20, picks: [20, 21, 25] }, [138, 140, 170]],
+    [{ unit: "psi", max: 30, picks: [29.9] }, [206]],
+  ];
+  for (const [fields, picks] of cases) {
+    assert.deepEqual(metricReading("Level", fields).picks, picks);
+  }
 });
