@@ -7,6 +7,7 @@ import {
   queueTwoItems,
   received,
   secretsOn,
+  spoilDatabase,
   signOut,
 } from "./support/accounts.js";
 import { openProvider, startApp, startCompany } from "./support/app.js";
@@ -160,12 +161,15 @@ test("a second tab, and a database that won't open, each say so and offer a way 
   await phone.tap("Try again");
   await phone.see("Ada Marsh");
 
-  await secretsOn(phone, { remove: "key." });
-  await phone.relaunch();
-  await phone.see("Your saved work won't open");
-  assert.equal((await databasesOn(phone)).length, 1);
-  await phone.tap("Erase and sign out");
-  await confirm(phone, "Erase");
-  await signIn(phone, company.worker);
-  await phone.see("Ada Marsh");
+  const loseKey = () => secretsOn(phone, { remove: "key." });
+  for (const harm of [loseKey, () => spoilDatabase(phone)]) {
+    await harm();
+    await phone.relaunch();
+    await phone.see("Your saved work won't open");
+    assert.equal((await databasesOn(phone)).length, 1);
+    await phone.tap("Erase and sign out");
+    await confirm(phone, "Erase");
+    await signIn(phone, company.worker);
+    await phone.see("Ada Marsh");
+  }
 });

@@ -65,3 +65,16 @@ export const secretsOn = (phone, { remove } = {}) =>
       await done(store.delete(IDBKeyRange.bound(prefix, `${prefix}~`)));
     return done(store.getAllKeys());
   }, remove);
+
+/** Overwrites the first page of the phone's database, with the app closed. */
+export async function spoilDatabase(phone) {
+  const [name] = await databasesOn(phone);
+  await phone.page.goto("/privacy");
+  await phone.page.evaluate(async (name) => {
+    const opening = indexedDB.open(name);
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const writing = opening.result.transaction("pages", "readwrite");
+    writing.objectStore("pages").put(new Uint8Array(4096).fill(7), 0);
+    await new Promise((resolve) => (writing.oncomplete = resolve));
+  }, name);
+}

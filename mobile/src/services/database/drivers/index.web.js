@@ -72,6 +72,15 @@ function connectionTo(sqlite, database, storage) {
   };
 }
 
+const unlock = (sqlite, database, key) =>
+  sqlite.exec(
+    database,
+    `PRAGMA page_size = ${PAGE_BYTES};
+     PRAGMA key = 'raw:${key}';
+     PRAGMA locking_mode = EXCLUSIVE;
+     PRAGMA journal_mode = MEMORY;`,
+  );
+
 export const driver = {
   async list() {
     await claimTab();
@@ -88,14 +97,15 @@ export const driver = {
     sqlite.vfs_register(storage, true);
     module.ccall("sqlite3mc_vfs_create", "int", ["string", "int"], ["idb", 1]);
     const database = await sqlite.open_v2(name);
-    await sqlite.exec(
-      database,
-      `PRAGMA page_size = ${PAGE_BYTES};
-       PRAGMA key = 'raw:${key}';
-       PRAGMA locking_mode = EXCLUSIVE;
-       PRAGMA journal_mode = MEMORY;`,
-    );
-    return connectionTo(sqlite, database, storage);
+    const connection = connectionTo(sqlite, database, storage);
+    try {
+      await unlock(sqlite, database, key);
+    } catch (error) {
+      // While the storage is open, erasing it would wait for ever.
+      await connection.close();
+      throw error;
+    }
+    return connection;
   },
 
   remove: (name) => promisifyRequest(indexedDB.deleteDatabase(name)),
