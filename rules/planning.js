@@ -33,7 +33,7 @@ export function weekOf(date) {
 }
 
 /** A job on any other day would leave the phone at its next sync, unseen. */
-export function planningDayProblem(date, today) {
+function planningDayProblem(date, today) {
   const { from, to } = windowAround(today, true);
   const { back, ahead } = DAYS_IN_VIEW.office;
   if (date < from) return `Choose a day in the last ${back} days, or later`;

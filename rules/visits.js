@@ -8,7 +8,7 @@ import { visitId } from "./ids.js";
 import { UNWORKED } from "./jobs.js";
 import { LIMITS } from "./limits.js";
 
-export const RECENT_VISITS = 3;
+const RECENT_VISITS = 3;
 
 /** The refusal of one more row in `table`, "results" or "photos". */
 export const visitIsFull = (table) =>

@@ -39,3 +39,7 @@ export function describeAnswer({ step, value, cantDo, computed }) {
   if (value === null) return computed?.gap ?? "Not answered";
   return describeValue(step, value);
 }
+
+/** "pH: 7.5", but "Gate latched? No". */
+export const afterLabel = (label, words) =>
+  `${label}${label.endsWith("?") ? "" : ":"} ${words}`;

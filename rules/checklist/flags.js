@@ -1,6 +1,6 @@
 // What the office should hear about an answer.
 import { isSameValue } from "./answers.js";
-import { describeAnswer, describeValue } from "./describe.js";
+import { afterLabel, describeAnswer, describeValue } from "./describe.js";
 import { formatRange } from "./numbers.js";
 import { shorten } from "./shorten.js";
 
@@ -32,10 +32,8 @@ export const concernsOf = (item) =>
     ({ words }) => words,
   );
 
-function flagMessage({ step, part, title }, words) {
-  const subject = part ? `${part.name} · ${step.label}` : title;
-  return `${subject}${subject.endsWith("?") ? "" : ":"} ${words}`;
-}
+const flagMessage = ({ step, part, title }, words) =>
+  afterLabel(part ? `${part.name} · ${step.label}` : title, words);
 
 /** The flags that an asked item raises. */
 export const flagsOf = (item) =>

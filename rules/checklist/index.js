@@ -2,7 +2,12 @@ export { answerValue, takesPictures } from "./answers.js";
 export { CALCULATIONS } from "./calculations.js";
 export { CHEMICALS } from "./chemicals.js";
 export { CONDITION_OPS } from "./conditions.js";
-export { describeAnswer, describeMaterial, describeValue } from "./describe.js";
+export {
+  afterLabel,
+  describeAnswer,
+  describeMaterial,
+  describeValue,
+} from "./describe.js";
 export { evaluateChecklist, sectionRuns } from "./evaluate.js";
 export { concernsOf, flagsOf } from "./flags.js";
 export { slotId } from "./items.js";

@@ -13,12 +13,15 @@ import { isImplausible, isOutside, likelyMeant } from "./numbers.js";
 export const slotId = (stepId, partId) =>
   partId ? `${stepId}:${partId}` : stepId;
 
+export const slotTitle = (step, part) =>
+  part ? `${part.name}: ${step.label}` : step.label;
+
 export const hiddenItem = (step, part, section) => ({
   id: slotId(step.id, part?.id),
   step,
   part,
   section,
-  title: part ? `${part.name}: ${step.label}` : step.label,
+  title: slotTitle(step, part),
   state: "hidden",
   value: null,
   done: false,

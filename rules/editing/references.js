@@ -4,7 +4,7 @@ import { fieldsOfType, isStepRow } from "./draft.js";
 const DOSE_INPUTS = ["readingStepId", "volumeStepId", "phStepId"];
 
 /** Rebuilds a row with `change` applied to each {stepId, op?, value?} that it holds. */
-export function mapReferences(row, change) {
+function mapReferences(row, change) {
   const condition = (when) =>
     when && { ...when, tests: when.tests.map(change) };
   const input = ([name, stepId]) => [name, stepId && change({ stepId }).stepId];

@@ -1,3 +1,4 @@
+import { PURGED_NAME } from "../accounts.js";
 import { finishedAtOf } from "../visits.js";
 import { lateAnswers, readVisit } from "./record.js";
 
@@ -52,4 +53,4 @@ export function reviewOf({ lists, members, visitId }) {
   };
 }
 
-export const workerName = (member) => member?.displayName || "Former member";
+export const workerName = (member) => member?.displayName || PURGED_NAME;

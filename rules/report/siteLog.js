@@ -1,5 +1,6 @@
 // A site's readings over time, and the facts that it remembers.
 import { answersStep } from "../checklist/answers.js";
+import { slotTitle } from "../checklist/items.js";
 import {
   groupBy,
   indexMemory,
@@ -81,7 +82,7 @@ export function siteFacts({ templates, parts, memory }) {
       id,
       step,
       part,
-      title: part ? `${part.name}: ${step.label}` : step.label,
+      title: slotTitle(step, part),
       checklists: [checklist],
       series,
       entry,

@@ -5,8 +5,8 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import Theme from "@/styles/Theme";
 import BounceShield from "./BounceShield";
-import ErrorBoundary from "./ErrorBoundary";
-import Toasts from "./Toasts";
+import ErrorBoundary from "./frame/ErrorBoundary";
+import Toasts from "./frame/Toasts";
 
 /** Everything that the primitives need around them. On a wide window the app stays phone-width. */
 export default function AppFrame({ sunMode, children }) {

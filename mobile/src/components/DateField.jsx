@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import DateInput from "./DateInput";
+import DateInput from "./date/DateInput";
 import IconButton from "./IconButton";
 import { X } from "./icons";
 import Labelled from "./Labelled";

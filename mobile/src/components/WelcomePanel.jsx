@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Header from "./Header";
-import RouteArt from "./RouteArt";
+import RouteArt from "./welcome/RouteArt";
 import Text from "./Text";
 
 const LEAST_ART_HEIGHT = 96;

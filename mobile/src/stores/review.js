@@ -1,38 +1,21 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { create } from "zustand";
-import {
-  isJobRecord,
-  recordPhotos,
-  renderReport,
-  reportTitle,
-  reviewOf,
-} from "@rules";
+import { isJobRecord } from "@rules";
 import {
   finishedVisits,
   hasDownloaded,
-  listMembers,
   markReviewed,
-  reopenJob,
   visitsNeedingAttention,
 } from "@/services/database";
-import { attentionCount, jobLists } from "@/services/database/queries/records";
-import { printPage, sharePage } from "@/services/device/documents";
+import { attentionCount } from "@/services/database/queries/records";
 import { unreachable } from "@/services/http/errors";
 import { api, run, useLiveQuery } from "./data";
 import { useRemote } from "./remote";
-import { useSession } from "./session";
-import { syncNow, useSync } from "./sync";
+import { useSync, useSyncOnOpening } from "./sync";
 import { useToday } from "./today";
 
 const PAGE = 100;
-
-/** Someone who opens finished work wants it now, not at the next timed sync. */
-function useSyncOnOpening() {
-  useEffect(() => {
-    syncNow();
-  }, []);
-}
 
 const latestDayFirst = (a, b) => b.visit.date.localeCompare(a.visit.date);
 
@@ -94,50 +77,7 @@ export const useFinishedVisits = () =>
 export const useAttentionCount = () =>
   (useLiveQuery(attentionCount).data ?? 0) + useOlderVisits().count;
 
-/** From the phone's rows or, for a job older than those, from the server. */
-export function useJobReview({ jobId, visitId }) {
-  useSyncOnOpening();
-  const held = useLiveQuery(jobLists, { jobId });
-  const fetched = useRemote(
-    api.get,
-    held.data === null ? `/jobs/${jobId}` : null,
-  );
-  const members = useLiveQuery(listMembers).data;
-  const lists = held.data ?? fetched.data;
-  const review = useMemo(
-    () => lists && members && reviewOf({ lists, members, visitId }),
-    [lists, members, visitId],
-  );
-  return {
-    review,
-    isOnPhone: Boolean(held.data),
-    error: held.error ?? fetched.error,
-  };
-}
-
 export async function setReviewed(visitId) {
   await run(markReviewed, { visitId });
   useJustReviewed.setState({ [visitId]: true });
-}
-
-export const reopen = (id) => run(reopenJob, { id });
-
-/** `way` is "share" or "print", and `images` are those of `usePhotoUris`. */
-export async function sendReport(way, { review, images, noteIds }) {
-  const { visit, template, evaluation, worker } = review;
-  const report = {
-    visit,
-    template,
-    evaluation,
-    worker,
-    noteIds,
-    company: useSession.getState().workspace.name,
-    customer: review.customer?.name,
-    address: review.site?.address,
-    pictures: Object.fromEntries(
-      recordPhotos(evaluation).map(({ id }) => [id, images[id]?.uri]),
-    ),
-  };
-  const page = { title: reportTitle(report), html: renderReport(report) };
-  await (way === "print" ? printPage(page) : sharePage(page));
 }

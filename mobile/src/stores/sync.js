@@ -19,6 +19,13 @@ export async function syncNow() {
   await session.workplaces()?.syncNow();
 }
 
+/** Someone who opens finished work wants it now, not at the next timed sync. */
+export function useSyncOnOpening() {
+  useEffect(() => {
+    syncNow();
+  }, []);
+}
+
 /** Also sends again what the server refused. */
 export async function retrySync() {
   await session.workplaces()?.retry();

@@ -33,7 +33,7 @@ const NORMAL_ANSWER = {
 };
 
 /** A whole answer that raises no flag on its own step. A calculation from it still may. */
-export const normalAnswer = (item) => NORMAL_ANSWER[item.step.type](item);
+const normalAnswer = (item) => NORMAL_ANSWER[item.step.type](item);
 
 function asAnswer({ step }, given) {
   if (typeof given === "boolean") return { boolValue: given };

@@ -11,12 +11,13 @@ import Row from "@/components/Row";
 import RowGroup from "@/components/RowGroup";
 import Screen from "@/components/Screen";
 import { useAttentionCount } from "@/stores/review";
+import { counted } from "@/utils/counted";
 import NextSetupStep from "../office/nextSetupStep";
 import { LiveSyncBadge } from "./live";
 
 function describeWaiting(count) {
   if (count === 0) return null;
-  return count === 1 ? "1 visit to review" : `${count} visits to review`;
+  return `${counted(count, "visit")} to review`;
 }
 
 export default function OfficeScreen({ navigation }) {

@@ -18,8 +18,10 @@ import VisitHeading from "@/components/review/VisitHeading";
 import { standingOf } from "@/components/review/visitStatus";
 import Screen from "@/components/Screen";
 import { messageOf } from "@/stores/data";
+import { sendReport, useJobReview } from "@/stores/jobReview";
 import { usePhotoUris } from "@/stores/photos";
-import { reopen, sendReport, setReviewed, useJobReview } from "@/stores/review";
+import { reopenJob } from "@/stores/planning";
+import { setReviewed } from "@/stores/review";
 import { syncNow } from "@/stores/sync";
 import toast from "@/utils/toast";
 
@@ -84,7 +86,9 @@ function VisitReview({ review, isOnPhone, header, navigation }) {
       />
       {isOnPhone && isRecord && isFinished(job) && !job.deletedAt && (
         <ReopenButton
-          onReopen={() => reopen(job.id).then(() => leaveWith("Job reopened"))}
+          onReopen={() =>
+            reopenJob(job.id).then(() => leaveWith("Job reopened"))
+          }
         />
       )}
       {enlarged && (

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { INVITE_DAYS, inviteSchema, LIMITS } from "@rules";
+import { counted } from "@/utils/counted";
 import Button from "../Button";
 import Choice from "../Choice";
 import Notice from "../Notice";
@@ -10,7 +11,7 @@ import roleOptions from "./roleOptions";
 
 const dayOptions = [1, INVITE_DAYS, 30].map((value) => ({
   value,
-  label: value === 1 ? "1 day" : `${value} days`,
+  label: counted(value, "day"),
 }));
 
 const usesError = `Enter a whole number from 1 to ${LIMITS.usesPerInvite}`;

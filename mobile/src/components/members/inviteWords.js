@@ -1,4 +1,5 @@
 import { ROLE_NAMES } from "@/utils/accountWords";
+import { counted } from "@/utils/counted";
 import { shortDay } from "@/utils/dates";
 
 export function whyEnded({ revoked, usesLeft }) {
@@ -11,7 +12,7 @@ const unbroken = (words) => words.replaceAll(" ", "\u00a0");
 export const inviteTerms = ({ role, usesLeft, expiresAt }) =>
   [
     ROLE_NAMES[role],
-    usesLeft === 1 ? "1 use left" : `${usesLeft} uses left`,
+    `${counted(usesLeft, "use")} left`,
     unbroken(`until ${shortDay(expiresAt)}`),
   ].join(" · ");
 

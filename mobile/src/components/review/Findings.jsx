@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { describeConflict, recordPhotos } from "@rules";
+import { counted } from "@/utils/counted";
 import Button from "../Button";
 import { CloudUpload, RefreshCw, SkipForward } from "../icons";
 import Notice from "../Notice";
@@ -73,7 +74,7 @@ export default function Findings({ visit, evaluation, onRefresh }) {
       )}
       <ListNotice
         tone="amber"
-        title={flags.length === 1 ? "1 flag" : `${flags.length} flags`}
+        title={counted(flags.length, "flag")}
         lines={flags.map(({ message }) => message)}
       />
       <ListNotice

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import { CONFLICTS, finishedAtOf, workerName } from "@rules";
+import { counted } from "@/utils/counted";
 import { timeOfDay, relativeDay } from "@/utils/dates";
 import EmptyState from "../EmptyState";
 import GroupHeading from "../GroupHeading";
@@ -25,7 +26,7 @@ function pillOf(visit) {
   if (reviewedAt) return { tone: "green", text: "Reviewed" };
   if (conflicts.length > 0) return { tone: "red", text: "Conflict" };
   if (flags.length === 0) return visitStatus(visit);
-  const text = flags.length === 1 ? "1 flag" : `${flags.length} flags`;
+  const text = counted(flags.length, "flag");
   return { tone: "amber", text };
 }
 

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { describeValue, nextPartName } from "@rules";
+import { afterLabel, describeValue, nextPartName } from "@rules";
 import { shortDay } from "@/utils/dates";
 import Button from "../Button";
 import EmptyState from "../EmptyState";
@@ -28,7 +28,7 @@ function FactRow({ fact: { step, value, entry, checklists }, onPress }) {
     value === null ? "Asked at the next visit" : describeValue(step, value);
   return (
     <Row
-      title={`${step.label}${step.label.endsWith("?") ? "" : ":"} ${words}`}
+      title={afterLabel(step.label, words)}
       subtitle={`From ${source}, ${shortDay(entry.date)}`}
       {...{ trailing, onPress }}
     />

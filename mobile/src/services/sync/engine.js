@@ -9,7 +9,7 @@ import { uploadPhotos } from "./photos.js";
 import { pullChanges } from "./pull.js";
 import { pushOutbox } from "./push.js";
 
-export const AFTER_WRITE_MS = 1000;
+const AFTER_WRITE_MS = 1000;
 
 /**
  * With no `admitPage` it only sends. `onActivity` gets `{syncing, problem}`,

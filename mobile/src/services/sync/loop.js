@@ -3,8 +3,8 @@
 const SECOND = 1000;
 const MINUTE = 60 * SECOND;
 
-export const BACKOFF_MS = [5 * SECOND, 30 * SECOND, 2 * MINUTE, 10 * MINUTE];
-export const REST_MS = 5 * MINUTE;
+const BACKOFF_MS = [5 * SECOND, 30 * SECOND, 2 * MINUTE, 10 * MINUTE];
+const REST_MS = 5 * MINUTE;
 
 /**
  * `work({full})` does everything, or when not `full` only what is new. It

@@ -63,7 +63,7 @@ export async function visitRecord(tx, visit) {
 }
 
 /** Each visit as `{visit, job, site, customer, templateName, worker}`. */
-export async function describeVisits(tx, visits) {
+async function describeVisits(tx, visits) {
   const placeOf = await placesOf(tx, visits);
   const jobs = await tx.byId(
     "jobs",

@@ -5,10 +5,10 @@ import { format } from "date-fns/format";
 import { parse } from "date-fns/parse";
 import { useState } from "react";
 import { Platform } from "react-native";
-import Button from "./Button";
-import { Calendar, Clock } from "./icons";
-import PickerBox from "./PickerBox";
-import Sheet from "./Sheet";
+import Button from "../Button";
+import { Calendar, Clock } from "../icons";
+import PickerBox from "../PickerBox";
+import Sheet from "../Sheet";
 
 const modes = {
   date: {

@@ -2,8 +2,8 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { sizes } from "@/styles/metrics";
-import Notice from "./Notice";
-import Touchable from "./Touchable";
+import Notice from "../Notice";
+import Touchable from "../Touchable";
 
 const config = {
   // The library keeps the last toast mounted off screen, where a screen reader would still find it.

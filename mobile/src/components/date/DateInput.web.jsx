@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { fieldBox } from "./Labelled";
+import { fieldBox } from "../Labelled";
 
 /** The browser's own picker, whose values are already in the stored form. */
 export default function DateInput({ mode, label, error, value, onChange }) {

@@ -1,9 +1,9 @@
 import { Component } from "react";
 import log from "@/utils/log";
-import Button from "./Button";
-import EmptyState from "./EmptyState";
-import { RotateCcw, TriangleAlert } from "./icons";
-import Screen from "./Screen";
+import Button from "../Button";
+import EmptyState from "../EmptyState";
+import { RotateCcw, TriangleAlert } from "../icons";
+import Screen from "../Screen";
 
 export default class ErrorBoundary extends Component {
   state = { failed: false };
