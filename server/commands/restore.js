@@ -8,6 +8,7 @@ import { emptyWriteAheadLog } from "../queries/purge.js";
 import { describeTables, replaceTables, schemaOf } from "../queries/tables.js";
 import {
   listEveryMember,
+  ownersAmong,
   readAccounts,
   takeAccessAway,
 } from "../services/restore.js";
@@ -29,9 +30,9 @@ function scratchFolder({ databaseUrl, dataDir }) {
 
 /** A checked copy at the newest schema. The backup itself is only read. */
 async function openCopy(backup, settings) {
-  if (!statSync(backup, { throwIfNoEntry: false })?.isFile()) {
-    throw new Error("There is no such file.");
-  }
+  const found = statSync(backup, { throwIfNoEntry: false });
+  if (!found) throw new Error("There is no such file.");
+  if (!found.isFile()) throw new Error("It is a folder. Name a file in it.");
   const file = scratchFile(scratchFolder(settings));
   copySqlite(backup, file);
   sealSqlite(file);
@@ -74,6 +75,7 @@ async function putBack(databases, { replace, remove = [], erase = [] }) {
     before,
     after: await listEveryMember(copy),
     users: (await readAccounts(copy)).users,
+    laterOwners: ownersAmong(later.memberships.values()),
     knewLater: [...users.keys()].some((id) => later.users.has(id)),
   };
 }

@@ -1,11 +1,30 @@
+import { PURGE_AFTER_DAYS } from "../../rules/accounts.js";
+import { ownersAmong } from "../services/restore.js";
+
 // People choose their own names, and a terminal would obey a control character.
 const printable = (text) => text.replace(/\p{C}/gu, " ");
 
-function* memberLines({ before, after, users }) {
+function* companyWarnings({ owner, laterOwner }) {
+  if (laterOwner && laterOwner !== owner) {
+    yield "  Warning: its last owner is not one of these members.";
+  }
+  if (!owner) {
+    yield `  Warning: it is closed, and erased within ${PURGE_AFTER_DAYS} days. To undo that, restore into an empty database.`;
+  }
+}
+
+function* memberLines({ before, after, users, laterOwners }) {
+  const owners = ownersAmong(after);
   const roles = new Map(after.map(({ id, role }) => [id, role]));
   let lastWorkspace;
   for (const { id, workspaceId, userId, company, role: was } of before) {
-    if (workspaceId !== lastWorkspace) yield `\n${printable(company)}`;
+    if (workspaceId !== lastWorkspace) {
+      yield `\n${printable(company)}`;
+      yield* companyWarnings({
+        owner: owners.get(workspaceId),
+        laterOwner: laterOwners.get(workspaceId),
+      });
+    }
     lastWorkspace = workspaceId;
     const role = roles.get(id) ?? "removed";
     const { displayName, deleteRequestedAt } = users.get(userId);

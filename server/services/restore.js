@@ -14,6 +14,7 @@ import { nextRevision } from "../queries/workspaces.js";
 import { requestDeletion, stepDown } from "./deletion.js";
 import { passOwnership } from "./members.js";
 import { purgeUser } from "./purge.js";
+import { scheduleErasure } from "./workspaces.js";
 
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
@@ -24,6 +25,14 @@ export const readAccounts = async (db) => ({
 
 export const listEveryMember = async (db) =>
   (await listAllMemberships(db)).filter(({ active }) => active);
+
+/** The user id of each open company's owner, by the company's id. */
+export const ownersAmong = (memberships) =>
+  new Map(
+    [...memberships]
+      .filter(({ active }) => active)
+      .map(({ workspaceId, ownerId }) => [workspaceId, ownerId]),
+  );
 
 /** Each member beside what the `later` accounts say of them, owners last. */
 const pairMembers = async (db, later) =>
@@ -85,6 +94,16 @@ async function repeatWithdrawals(db, later) {
   }
 }
 
+/** A company that closes only for want of its new owner has its full time from today. */
+async function postponeErasures(db, later, now) {
+  const open = ownersAmong(later.memberships.values());
+  const all = await listAllMemberships(db);
+  const stillOpen = ownersAmong(all);
+  for (const id of new Set(all.map(({ workspaceId }) => workspaceId))) {
+    if (open.has(id) && !stillOpen.has(id)) await scheduleErasure(db, id, now);
+  }
+}
+
 /**
  * `later` is `readAccounts` of the database that is being replaced. `remove`
  * and `erase` are user ids, for what only the operator still knows.
@@ -94,6 +113,7 @@ export async function takeAccessAway({ db, now }, { later, remove, erase }) {
   await repeatRemovalsAndDemotions(db, later);
   await repeatWithdrawals(db, later);
   await repeatDeletions(db, later, now);
+  await postponeErasures(db, later, now());
   for (const userId of remove) await removeMember(db, userId, now());
   for (const userId of erase)
     await requestDeletion({ db, now }, { userId }, {});

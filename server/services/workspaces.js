@@ -54,11 +54,15 @@ export const createWorkspace = (
     return describePlace(trx, userId);
   });
 
+export const scheduleErasure = (db, workspaceId, now) =>
+  updateWorkspace(db, workspaceId, {
+    eraseAt: addDays(now, PURGE_AFTER_DAYS).toISOString(),
+  });
+
 export async function shutDown(trx, { workspaceId, rev, now }) {
-  const eraseAt = addDays(now, PURGE_AFTER_DAYS).toISOString();
   await endMemberships(trx, { workspaceId, removedAt: now.toISOString(), rev });
   await revokeInvites(trx, { workspaceId });
-  await updateWorkspace(trx, workspaceId, { eraseAt });
+  await scheduleErasure(trx, workspaceId, now);
 }
 
 export const closeWorkspace = (context, caller) =>

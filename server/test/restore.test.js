@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { assertBadge, work } from "../../mobile/test/data/support/crew.js";
 import { openPhone } from "../../mobile/test/data/support/phone.js";
+import { updateMembership } from "../queries/memberships.js";
 import { findUser, updateUser } from "../queries/users.js";
 import { listEveryMember } from "../services/restore.js";
 import { keepHouse } from "../tasks/housekeeping.js";
@@ -86,6 +87,7 @@ test("a backup at 9, a completion at 10 and a restore at 11", async (t) => {
       report,
       new RegExp(`${worker.user.id} +worker +Walt Worker\n`),
     );
+    assert.doesNotMatch(report, /Warning/);
     assert.doesNotMatch(report + (await dumpDatabase(server.db)), /Quillon/);
     const { deleteRequestedAt } = await findUser(server.db, returner.user.id);
     assert.equal(deleteRequestedAt, null);
@@ -133,4 +135,32 @@ test("a backup at 9, a completion at 10 and a restore at 11", async (t) => {
       });
     },
   );
+});
+
+test("a company whose new owner the backup lacks is named, and not erased at once", async (t) => {
+  const file = join(scratchFolder(t), "before-the-sale.sqlite");
+  const server = await createInstallation(t);
+  await server.serve();
+  const kept = await startCompany(server, { name: "Kept Pools" });
+  const sold = await startCompany(server, { name: "Sold Pools" });
+  await scheduleJob(sold, { customer: "Quillon Vex" });
+  await ok(sold.dispatcher.post("/workspaces/leave"));
+  await server.run(["backup", file]);
+
+  for (const { owner, hire, workspace } of [kept, sold]) {
+    const buyer = await hire(`Buyer of ${workspace.name}`);
+    await ok(owner.post("/workspaces/hand-over", { userId: buyer.user.id }));
+  }
+  await ok(sold.owner.post("/workspaces/leave"));
+  await updateMembership(server.db, sold.owner.membership.id, {
+    removedAt: "2020-01-01T00:00:00.000Z",
+  });
+  await server.stop();
+
+  const report = await server.run(["restore", file, "--replace"]);
+  await keepHouse(server.context);
+  assert.match(await dumpDatabase(server.db), /Quillon Vex/);
+  assert.match(report, /Kept Pools\n {2}Warning: .*last owner/);
+  assert.match(report, /Sold Pools\n.*last owner.*\n {2}Warning: .*closed/);
+  assert.equal(report.match(/is closed/g).length, 1);
 });
