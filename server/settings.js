@@ -13,6 +13,13 @@ export const isLoopback = (host) =>
 
 const optional = z.string().optional();
 
+const wholeNumber = (min, max) =>
+  z.coerce
+    .number(`Expected a whole number from ${min} to ${max}`)
+    .int()
+    .min(min)
+    .max(max);
+
 const httpsUrl = z
   .url({ protocol: /^https$/, error: "Expected an https address" })
   .optional();
@@ -41,9 +48,13 @@ const isPlainOrigin = (url) =>
   (url.protocol === "https:" || isLoopback(url.hostname));
 
 const common = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: wholeNumber(0, 65535).default(3000),
   DATA_DIR: optional,
-  LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).optional(),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(["silent", "error", "warn", "info"]))
+    .optional(),
 });
 
 const storage = z.object({
@@ -51,7 +62,8 @@ const storage = z.object({
   DATABASE_URL: z
     .url({
       protocol: /^postgres(ql)?$/,
-      error: "Expected a postgres:// address",
+      error:
+        "Expected a postgres:// address, with any # / ? in its password percent-encoded",
     })
     .optional(),
 });
@@ -59,7 +71,7 @@ const storage = z.object({
 const real = common.extend({
   HOST: z.string().default("127.0.0.1"),
   PUBLIC_URL: z
-    .url()
+    .url("Expected an address that starts with https://")
     .transform((url) => new URL(url))
     .refine(isPlainOrigin, "Expected an https address with no path")
     .optional(),
@@ -71,7 +83,7 @@ const real = common.extend({
       "Expected the proxy's IP address or range",
     ),
   ),
-  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
+  REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(1200),
   RETURN_ADDRESSES: listOf(z.url().regex(/^[^?#]+$/, "Leave out ? and #")),
   GOOGLE_CLIENT_ID: optional,
   GOOGLE_CLIENT_SECRET: optional,

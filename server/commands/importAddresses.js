@@ -1,9 +1,10 @@
 import { StartupError } from "../errors.js";
+import { kindOf } from "../queries/installation.js";
 import { addAddresses } from "../services/geocoding/addAddresses.js";
 import { readAddressFile } from "../services/geocoding/addressFile.js";
 import { pinWaitingSites } from "../services/geocoding/index.js";
 import { readStorageSettings } from "../settings.js";
-import { openAnyStorage } from "./storage.js";
+import { openAnyStorage, placeOf, withDatabase } from "./storage.js";
 
 const PROGRESS_EVERY = 50_000;
 
@@ -39,20 +40,29 @@ function explain(error, file) {
     : error;
 }
 
-export async function importAddresses(file, { replace }) {
-  const db = await openAnyStorage(readStorageSettings(process.env));
-  try {
-    const counts = await addAddresses(db, readAddressFile(file), {
-      replace,
-      onProgress: showProgress,
-    }).catch((error) => Promise.reject(explain(error, file)));
-    if (counts.read === counts.incomplete) {
-      throw new StartupError(
-        `${file} has no row with a number, a street and a position.`,
+async function addFile(db, file, { replace }) {
+  const counts = await addAddresses(db, readAddressFile(file), {
+    replace,
+    onProgress: showProgress,
+  }).catch((error) => Promise.reject(explain(error, file)));
+  if (counts.read === counts.incomplete) {
+    throw new StartupError(
+      `${file} has no row with a number, a street and a position.`,
+    );
+  }
+  return counts;
+}
+
+export async function importAddresses(file, options) {
+  const settings = readStorageSettings(process.env);
+  await withDatabase(openAnyStorage(settings), async (db) => {
+    const counts = await addFile(db, file, options);
+    console.log(`Imported ${file} into the database ${placeOf(settings)}.`);
+    report(counts, await pinWaitingSites({ db, now: () => new Date() }));
+    if (!(await kindOf(db))) {
+      console.error(
+        "Warning: no server has used this database. If you have one, set DATA_DIR or DATABASE_URL as it has it, and import again.",
       );
     }
-    report(counts, await pinWaitingSites({ db, now: () => new Date() }));
-  } finally {
-    await db.destroy();
-  }
+  });
 }

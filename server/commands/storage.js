@@ -21,6 +21,9 @@ const CAUSES = [
     "SQLite is not built for this Node. Install again, with --allow-scripts=better-sqlite3-multiple-ciphers.",
   ],
   [/^corrupted migrations/, "A newer version of field-service made it."],
+  [/^EEXIST.*mkdir/, "DATA_DIR must be a folder, and this is a file."],
+  [/disk image is malformed/, "The file is damaged or cut short (malformed)."],
+  [/is not a database/, "The file is not SQLite. If it is packed, unpack it."],
 ];
 
 /** Why a database or a file failed, in words that an operator can act on. */

@@ -78,7 +78,7 @@ test("a bad setting is named before anything starts", () => {
   const notPem = fileURLToPath(import.meta.url);
   const google = { GOOGLE_CLIENT_ID: "id", GOOGLE_CLIENT_SECRET: "secret" };
   for (const [environment, message] of [
-    [{ PORT: "http" }, /^PORT: /],
+    [{ PORT: "http" }, /^PORT: Expected a whole number/],
     [{ HOST: "0.0.0.0" }, /unencrypted/],
     [{ HOST: "127.0.0.1.example.com" }, /unencrypted/],
     [{ HOST: "0.0.0.0", TLS_PROXY: "true" }, /^TLS_PROXY.*IP address/],
@@ -86,7 +86,7 @@ test("a bad setting is named before anything starts", () => {
     [{ TLS_CERT_FILE: notPem, TLS_KEY_FILE: notPem }, /not a PEM certificate/],
     [{ DATABASE_URL: "mysql://db/app" }, /^DATABASE_URL: /],
     [{ PUBLIC_URL: "http://crew.invalid" }, /^PUBLIC_URL: .*https/],
-    [{ PUBLIC_URL: "crew.invalid" }, /^PUBLIC_URL: /],
+    [{ PUBLIC_URL: "crew.invalid" }, /^PUBLIC_URL: .*https/],
     [
       { APPLE_CLIENT_ID: "id" },
       /needs APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_KEY_FILE/,
@@ -109,7 +109,7 @@ test("a full set of settings is read, and none of it reaches the demo", (t) => {
     HOST: "0.0.0.0",
     TLS_PROXY: "10.0.0.0/8, ::1",
     DATABASE_URL: "postgres://db.invalid/app",
-    PUBLIC_URL: "https://crew.invalid/",
+    PUBLIC_URL: " HTTPS://Crew.invalid/",
     GOOGLE_CLIENT_ID: "",
     APPLE_CLIENT_ID: "invalid.crew",
     APPLE_TEAM_ID: "TEAM",
@@ -121,6 +121,7 @@ test("a full set of settings is read, and none of it reaches the demo", (t) => {
   assert.deepEqual(settings.trustedProxies, ["10.0.0.0/8", "::1"]);
   assert.ok(settings.apple.privateKey.equals(privateKey));
   assert.equal(settings.google, undefined);
+  assert.equal(readSettings({ LOG_LEVEL: "WARN " }).logLevel, "warn");
 
   assert.deepEqual(readDemoSettings(environment), readDemoSettings({}));
   assert.notEqual(readDemoSettings({}).dataDir, readSettings({}).dataDir);

@@ -1,17 +1,16 @@
 import assert from "node:assert/strict";
-import { spawnSync } from "node:child_process";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { after, test } from "node:test";
-import { fileURLToPath } from "node:url";
 import { gzipSync } from "node:zlib";
 import { addAddresses } from "../services/geocoding/addAddresses.js";
 import { readAddressFile } from "../services/geocoding/addressFile.js";
 import { findPin } from "../services/geocoding/index.js";
+import { runCommand } from "./support/command.js";
 import { openTestDatabase } from "./support/database.js";
+import { createInstallation } from "./support/installation.js";
 
-const CLI = fileURLToPath(new URL("../cli.js", import.meta.url));
 const folder = mkdtempSync(join(tmpdir(), "addresses-"));
 after(() => rmSync(folder, { recursive: true }));
 
@@ -84,17 +83,22 @@ test("a fault is reported with its line, and replaces nothing", async (t) => {
   assert.deepEqual(await table.find("1200 Canon Way"), PIN);
 });
 
-test("the command counts what it did, and adds nothing the second time", () => {
-  const run = (file) =>
-    spawnSync(process.execPath, [CLI, "import-addresses", file], {
-      env: { DATA_DIR: join(folder, "data") },
-      encoding: "utf8",
-    });
-  const file = fileOf(`${CSV}-72,44,,Elm St\n0,0,4,Elm St\n`);
-  assert.match(run(file).stdout, /added: 1\nLeft out.*: 2\n/);
-  assert.match(run(file).stdout, /added: 0\nAlready in the table: 1\n/);
+test("the command says what it did and where, and adds nothing the second time", async (t) => {
+  const server = await createInstallation(t);
+  const words = [
+    "import-addresses",
+    fileOf(`${CSV}-72,44,,Elm St\n0,0,4,Elm St\n`),
+  ];
+  assert.match(await server.run(words), /added: 1\nLeft out.*: 2\n$/);
+  assert.match(await server.run(words), /added: 0\nAlready in the table: 1\n/);
 
-  const missing = run(join(folder, "missing.csv"));
-  assert.equal(missing.status, 1);
-  assert.match(missing.stderr, /^Cannot read .*missing\.csv: ENOENT/);
+  const { output } = await runCommand(t, words, { DATA_DIR: "mistyped" });
+  assert.match(output, /into the database in .*mistyped/);
+  assert.match(output, /no server has used this database/);
+
+  const missing = ["import-addresses", join(folder, "missing.csv")];
+  assert.match(
+    await server.run(missing, 1),
+    /^Cannot read .*missing\.csv: ENOENT/,
+  );
 });
