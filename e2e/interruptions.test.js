@@ -176,6 +176,23 @@ test("a failed write keeps the answer on screen, says so, and can be tried again
   await phone.see("Not saved");
   assert.equal(await list.option("Yes").isChecked(), true);
   assert.equal(await phone.text(/^Saved/).count(), 0);
+  await phone.tap("Leave the checklist");
+  await phone.tap("Leave anyway");
+  await phone.openTab("Route");
+  await phone.page
+    .getByRole("button", { name: /Ada Marsh/ })
+    .first()
+    .waitFor();
+  await phone.button("Pending (1)").waitFor();
+  await setDiskFull(phone, false);
+  await phone.openTab("Next job");
+  await phone.tap("Continue");
+  await list.at("Skimmed");
+  assert.equal(await list.option("Yes").isChecked(), false);
+
+  await setDiskFull(phone, true);
+  await list.tap("Skimmed", "Yes");
+  await phone.see("Not saved");
   await setDiskFull(phone, false);
   await phone.tap("Try again");
   await list.saved("Skimmed", "Yes");

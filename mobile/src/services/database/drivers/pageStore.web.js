@@ -71,7 +71,9 @@ class PageStore extends FacadeVFS {
     return VFS.SQLITE_OK;
   }
 
-  async jSync() {
+  // Not on a sync, since a rollback syncs too, and must work with the disk full.
+  async jFileControl(file, signal) {
+    if (signal !== VFS.SQLITE_FCNTL_COMMIT_PHASETWO) return VFS.SQLITE_NOTFOUND;
     try {
       await this.save();
       this.savedSize = this.size;
