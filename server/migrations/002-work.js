@@ -136,7 +136,7 @@ const INDEXES = {
   jobs: [
     CHANGED,
     ["workspaceId", "date", "id"],
-    ["workspaceId", "assigneeId", "date", "id"],
+    ["assigneeId", "date", "id"],
     ["workspaceId", "status", "date", "id"],
     ["siteId", "date"],
   ],

@@ -178,7 +178,8 @@ export const ownJobsToday = (db, viewer, since) =>
     "date",
     assignedJobs(db, viewer)
       .where("jobs.date", "=", viewer.today)
-      .where("jobs.rev", ">", since),
+      // The plus keeps SQLite off the index of every job that the company has had.
+      .where(sql`+jobs.rev`, ">", since),
   );
 
 export const startedJobs = (db, viewer) =>
