@@ -1,4 +1,4 @@
-import { TextInput, View } from "react-native";
+import { Platform, TextInput, View } from "react-native";
 import { usePalette } from "@/styles/Theme";
 import Icon from "./Icon";
 import Labelled, { fieldBox } from "./Labelled";
@@ -7,6 +7,10 @@ import Labelled, { fieldBox } from "./Labelled";
 const plainText = "font-regular text-[18px] text-ink";
 const codeBox = (error) =>
   `min-h-20 rounded-full border-2 bg-card text-center font-heavy text-[32px] tracking-[8px] text-ink ${error ? "border-red" : "border-outline"}`;
+
+// The decimal pad has no minus sign.
+const signedKeys = () =>
+  Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
 /** Takes TextInput's props too. `code` is the tall pill with widely spaced characters. */
 export default function TextField({
@@ -17,6 +21,7 @@ export default function TextField({
   icon,
   code = false,
   multiline = false,
+  signed = false,
   value,
   className,
   ...props
@@ -32,6 +37,7 @@ export default function TextField({
           accessibilityHint={error || hint}
           value={value ?? ""}
           multiline={multiline}
+          keyboardType={signed ? signedKeys() : undefined}
           textAlignVertical={multiline ? "top" : "center"}
           placeholderTextColor={palette.soft}
           cursorColor={palette.ink}

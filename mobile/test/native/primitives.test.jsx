@@ -11,6 +11,7 @@ import Button from "@/components/Button";
 import DateField from "@/components/DateField";
 import Screen from "@/components/Screen";
 import SelectField from "@/components/SelectField";
+import FactSheet from "@/components/siteLog/FactSheet";
 import Text from "@/components/Text";
 import useDiscardGuard from "@/components/useDiscardGuard";
 import log from "@/utils/log";
@@ -156,4 +157,14 @@ test("a crashed screen can be started again, and its message is not logged", () 
   broken = false;
   press("Start again");
   expect(screen.getByText("Next job")).toBeOnTheScreen();
+});
+
+test.each([
+  ["ios", "numbers-and-punctuation"],
+  ["android", "numeric"],
+])("on %s a fact's reading gets number keys with a minus", (system, keys) => {
+  jest.replaceProperty(Platform, "OS", system);
+  const step = { type: "reading", label: "Volume" };
+  show(<FactSheet fact={{ step, title: "Pool: Volume", value: null }} />);
+  expect(screen.getByLabelText("Volume").props.keyboardType).toBe(keys);
 });

@@ -42,8 +42,7 @@ function FactInput({ step, value, onChange, error }) {
       multiline={isNote}
       maxLength={LIMITS.noteLength}
       hint={step.help}
-      // The decimal pad has no minus sign.
-      keyboardType={isNote ? "default" : "numbers-and-punctuation"}
+      signed={!isNote}
       value={value}
       onChangeText={onChange}
     />
