@@ -115,7 +115,9 @@ export async function takeAccessAway({ db, now }, { later, remove, erase }) {
   await repeatDeletions(db, later, now);
   await postponeErasures(db, later, now());
   for (const userId of remove) await removeMember(db, userId, now());
-  for (const userId of erase)
+  const users = byId(await listUsers(db));
+  for (const userId of erase.filter((id) => !users.get(id).purgedAt)) {
     await requestDeletion({ db, now }, { userId }, {});
+  }
   await revokeSessionsAndCodes(db);
 }

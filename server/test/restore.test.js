@@ -73,7 +73,9 @@ test("a backup at 9, a completion at 10 and a restore at 11", async (t) => {
   await server.stop();
 
   assert.match(await server.run(["restore", file], 1), /holds data.*--replace/);
-  const report = await server.run(["restore", file, "--replace"]);
+  // Naming someone who has been erased already does no harm.
+  const words = ["--replace", "--erase", erased.user.id];
+  const report = await server.run(["restore", file, ...words]);
   await server.serve();
 
   await t.test("nobody gets back what was taken from them", async () => {
