@@ -9,11 +9,9 @@ import {
   LIMITS,
   uuid,
 } from "../../rules/index.js";
-import {
-  exportAnswers,
-  listOlderUnreviewed,
-  showSiteLog,
-} from "../services/records.js";
+import { exportAnswers } from "../services/records/export.js";
+import { showSiteLog } from "../services/records/siteLog.js";
+import { listOlderUnreviewed } from "../services/records/unreviewed.js";
 
 const config = { access: "office" };
 

@@ -8,6 +8,7 @@ import {
 import { rowsWhere } from "../queries/workRows.js";
 import { nextRevision, updateWorkspace } from "../queries/workspaces.js";
 import { keptThrough } from "./purge.js";
+import { utcDay } from "./utcDay.js";
 
 const ERASED_NAME = "Closed company";
 
@@ -36,7 +37,7 @@ async function eraseLapsedVisits(db, { workspaceId, today }) {
  * company's row stays, so that nobody else can take its id.
  */
 export async function eraseClosedCompany({ db, now }, workspaceId) {
-  const today = now().toISOString().slice(0, 10);
+  const today = utcDay(now());
   const lastDay = await eraseLapsedVisits(db, { workspaceId, today });
   await db.transaction().execute(async (trx) => {
     await nextRevision(trx, workspaceId);

@@ -13,6 +13,7 @@ import { deleteTokens } from "../queries/sessions.js";
 import { lockUser, updateUser } from "../queries/users.js";
 import { rowsWhere } from "../queries/workRows.js";
 import { nextRevision } from "../queries/workspaces.js";
+import { utcDay } from "./utcDay.js";
 
 // After this, the promise of 30 days matters more than telling the provider.
 const DAYS_TO_KEEP_TRYING_PROVIDER = 25;
@@ -24,7 +25,7 @@ export const keptThrough = (visit, { keepYears }) =>
 /** Erases what identifies the worker, or notes how long the law needs it. */
 async function eraseIdentifyingSteps(trx, visits, { rev, now }) {
   const deletedAt = now.toISOString();
-  const today = deletedAt.slice(0, 10);
+  const today = utcDay(now);
   const versionIds = visits.map((visit) => visit.templateVersionId);
 
   for (const version of await rowsWhere(

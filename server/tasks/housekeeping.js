@@ -11,6 +11,7 @@ import { eraseClosedCompany } from "../services/closedCompanies.js";
 import { pruneHistory } from "../services/history.js";
 import { purgeLapsedRecord, purgeUser } from "../services/purge.js";
 import { REFRESH_HOURS } from "../services/sessions.js";
+import { utcDay } from "../services/utcDay.js";
 
 const INTERVAL_MS = 60 * 60_000;
 
@@ -28,8 +29,7 @@ export async function keepHouse(context) {
   for (const user of await listUsersToPurge(db, due)) {
     await purgeUser(context, user).catch(report);
   }
-  const today = now.toISOString().slice(0, 10);
-  for (const visit of await listLapsedRecords(db, today)) {
+  for (const visit of await listLapsedRecords(db, utcDay(now))) {
     await purgeLapsedRecord(context, visit).catch(report);
   }
   for (const { id } of await listCompaniesToErase(db, now.toISOString())) {

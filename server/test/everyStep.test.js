@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { randomBytes } from "node:crypto";
 import { test } from "node:test";
 import { sql } from "kysely";
-import { dumpDatabase } from "./support/database.js";
+import { dumpDatabase, sqliteOnly } from "./support/database.js";
 import { ok, startCompany, startTestServer } from "./support/server.js";
 import { answer, complete, photo, scheduleJob, start } from "./support/work.js";
 
@@ -66,7 +66,7 @@ test("a request that fails at any write stores nothing, and is not acknowledged"
 
 test(
   "a request that fills the disk stores nothing, and is not acknowledged",
-  { skip: process.env.TEST_DATABASE_URL && "The limit on pages is SQLite's" },
+  sqliteOnly,
   async (t) => {
     const failures = await failEachRequest(t, async ({ db }, room) => {
       const { rows } = await sql`pragma page_count`.execute(db);

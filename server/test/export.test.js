@@ -1,13 +1,9 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { after, before, beforeEach, test } from "node:test";
+import { test } from "node:test";
 import { parse } from "csv-parse/sync";
-import {
-  ok,
-  refused,
-  startCompany,
-  startTestServer,
-} from "./support/server.js";
+import { companyForEachTest } from "./support/company.js";
+import { ok, refused, startCompany } from "./support/server.js";
 import {
   addSite,
   answer,
@@ -21,10 +17,7 @@ import {
   today,
 } from "./support/work.js";
 
-let server, company;
-before(async () => (server = await startTestServer()));
-beforeEach(async () => (company = await startCompany(server)));
-after(() => server.close());
+const company = companyForEachTest();
 
 const path = (from = today(), to = from) =>
   `/exports/readings.csv?from=${from}&to=${to}`;
@@ -53,7 +46,7 @@ test("a worker can't export, and another company's office gets none of ours", as
   await refused(company.worker.get(path()), 403, "forbidden");
   assert.equal((await exported()).length, 1);
 
-  company = await startCompany(server);
+  Object.assign(company, await startCompany(company.server));
   assert.deepEqual(await exported(), []);
   assert.match(await ok(company.owner.get(path())), /date,customer,.*\r\n$/);
 });

@@ -9,13 +9,14 @@ import { openDatabase } from "../database/open.js";
 import { migrations } from "../migrations/index.js";
 import { ok } from "./support/client.js";
 import { scratchFolder } from "./support/command.js";
+import {
+  isOnPostgres as onPostgres,
+  postgresOnly,
+  sqliteOnly,
+} from "./support/database.js";
 import { signIn, startCompany } from "./support/people.js";
 import { startCluster } from "./support/processes/cluster.js";
 import { killUnderLoad } from "./support/processes/killUnderLoad.js";
-
-const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
-const sqliteOnly = { skip: onPostgres };
-const postgresOnly = { skip: !onPostgres };
 
 test("after SIGKILL under load every acknowledged write is there, once", async () => {
   const { lost, doubled, crashes, photos } = await killUnderLoad({

@@ -10,7 +10,7 @@ import { findUser } from "../queries/users.js";
 import { ROUTES } from "./support/accessTable.js";
 import { ok, refused, send } from "./support/client.js";
 import { runCommand, scratchFolder } from "./support/command.js";
-import { isOnPostgres } from "./support/database.js";
+import { sqliteOnly } from "./support/database.js";
 import { createInstallation } from "./support/installation.js";
 import { startCompany } from "./support/people.js";
 
@@ -96,7 +96,7 @@ test("a real server", async (t) => {
 
 test(
   "it serves https from a certificate, and no plain http beyond loopback",
-  { skip: isOnPostgres && "the same on both engines" },
+  sqliteOnly,
   async (t) => {
     const open = await runCommand(t, "serve", { HOST: "0.0.0.0" });
     assert.equal(open.exitCode, 1);

@@ -5,6 +5,7 @@ import { unknownStamps } from "../../queries/stamps.js";
 import { findWorkspace } from "../../queries/workspaces.js";
 import { rowsWhere } from "../../queries/workRows.js";
 import { presentOrLastMembership } from "../sender.js";
+import { utcDay } from "../utcDay.js";
 import { memberView } from "../views.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";
 import { addJobNeeds } from "./jobNeeds.js";
@@ -18,10 +19,9 @@ const PAGE_ROWS = 4000;
 
 /** No time zone is more than a day from UTC, so further off is a wrong clock. */
 function believableDay(claimed, now) {
-  const utcDay = now.toISOString().slice(0, 10);
-  const plausible =
-    claimed >= dayAfter(utcDay, -1) && claimed <= dayAfter(utcDay, 1);
-  return plausible ? claimed : utcDay;
+  const day = utcDay(now);
+  const plausible = claimed >= dayAfter(day, -1) && claimed <= dayAfter(day, 1);
+  return plausible ? claimed : day;
 }
 
 function viewerOf({ userId, sessionId, membership }, today) {

@@ -1,6 +1,6 @@
 import { rowsWhere } from "../../queries/workRows.js";
+import { pluck } from "../rows.js";
 
-const pluck = (rows, field) => rows.map((row) => row[field]);
 const notDeleted = (query) => query.where("deletedAt", "is", null);
 
 /**

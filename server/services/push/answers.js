@@ -9,6 +9,7 @@ import {
   visitIsFull,
 } from "../../../rules/index.js";
 import { deletePhotoBytes } from "../../queries/photos.js";
+import { live } from "../rows.js";
 import { withDefaultPart } from "./defaultPart.js";
 import { invalid, Rejected, Waiting } from "./verdicts.js";
 import { conflictsOf, saveVisit, visitFor, withConflicts } from "./visits.js";
@@ -85,7 +86,7 @@ async function requireRoom(rows, table, { visitId }) {
   const most = LIMITS.rowsPerVisit;
   if ((await rows.mostChildren(table, visitId)) < most) return;
   const held = await rows.children(table, visitId);
-  if (held.filter(({ deletedAt }) => !deletedAt).length >= most) {
+  if (live(held).length >= most) {
     throw invalid(visitIsFull(table));
   }
 }

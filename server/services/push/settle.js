@@ -7,6 +7,7 @@ import {
   finishedAtOf,
   rememberedOf,
 } from "../../../rules/index.js";
+import { live } from "../rows.js";
 import { photoView, resultView } from "../views.js";
 import {
   addToMemory,
@@ -14,8 +15,6 @@ import {
   noLaterThan,
   rebuildMemory,
 } from "./siteMemory.js";
-
-const live = (rows) => rows.filter(({ deletedAt }) => !deletedAt);
 
 async function siteBasis(rows, visit) {
   const { entries } = await memoryOf(rows, visit.siteId);

@@ -11,7 +11,7 @@ export async function newestVersion(rows, templateId) {
   return versions.sort((a, b) => b.version - a.version)[0];
 }
 
-export function checkedContent(draft) {
+function checkedContent(draft) {
   const content = parseOrReject(templateContentSchema, draft);
   const [problem] = templateProblems(content);
   if (problem) throw invalid(problem.message);

@@ -6,6 +6,10 @@ const adminUrl = process.env.TEST_DATABASE_URL;
 
 export const isOnPostgres = Boolean(adminUrl);
 
+/** Options for a test that needs one engine, or would only repeat itself on the other. */
+export const sqliteOnly = { skip: isOnPostgres && "runs with SQLite" };
+export const postgresOnly = { skip: !isOnPostgres && "runs with PostgreSQL" };
+
 async function asAdmin(statement) {
   const client = new pg.Client(adminUrl);
   await client.connect();

@@ -1,0 +1,1 @@
+export const utcDay = (date) => date.toISOString().slice(0, 10);
