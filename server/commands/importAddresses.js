@@ -1,3 +1,5 @@
+import { Readable } from "node:stream";
+import { finished } from "node:stream/promises";
 import { StartupError } from "../errors.js";
 import { kindOf } from "../queries/installation.js";
 import { addAddresses } from "../services/geocoding/addAddresses.js";
@@ -41,14 +43,14 @@ function explain(error, file) {
 }
 
 async function addFile(db, file, { replace }) {
+  // A fault halfway down must come to light before the old addresses go.
+  if (replace) await finished(Readable.from(readAddressFile(file)).resume());
   const counts = await addAddresses(db, readAddressFile(file), {
     replace,
     onProgress: showProgress,
-  }).catch((error) => Promise.reject(explain(error, file)));
+  });
   if (counts.read === counts.incomplete) {
-    throw new StartupError(
-      `${file} has no row with a number, a street and a position.`,
-    );
+    throw new StartupError("No row has a number, a street and a position.");
   }
   return counts;
 }
@@ -56,7 +58,9 @@ async function addFile(db, file, { replace }) {
 export async function importAddresses(file, options) {
   const settings = readStorageSettings(process.env);
   await withDatabase(openAnyStorage(settings), async (db) => {
-    const counts = await addFile(db, file, options);
+    const counts = await addFile(db, file, options).catch((error) =>
+      Promise.reject(explain(error, file)),
+    );
     console.log(`Imported ${file} into the database ${placeOf(settings)}.`);
     report(counts, await pinWaitingSites({ db, now: () => new Date() }));
     if (!(await kindOf(db))) {

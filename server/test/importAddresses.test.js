@@ -102,3 +102,15 @@ test("the command says what it did and where, and adds nothing the second time",
     /^Cannot read .*missing\.csv: ENOENT/,
   );
 });
+
+test("a fault far into a replacing file leaves the earlier addresses", async (t) => {
+  const server = await createInstallation(t);
+  await server.run(["import-addresses", fileOf(CSV)]);
+  const rows = Array.from({ length: 9000 }, (_, n) => `-72,44,${n + 1},Elm St`);
+  const faulty = fileOf([HEADER, ...rows, "n/a,44,1,Oak St"].join("\n"));
+  assert.match(
+    await server.run(["import-addresses", "--replace", faulty], 1),
+    /Line 9002: "n\/a" is not a longitude/,
+  );
+  assert.deepEqual(await findPin(server.db, "1200 Canon Way"), PIN);
+});
