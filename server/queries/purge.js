@@ -85,9 +85,18 @@ export async function deleteExpired(db, { now, sessionsIssuedBefore }) {
     .execute();
 }
 
-/** SQLite's log holds old copies of pages until it is emptied. */
+/**
+ * SQLite's log holds old copies of pages until it is emptied. While a backup is
+ * reading it is left for next time, as waiting would hold up every request.
+ */
 export async function emptyWriteAheadLog(db) {
-  if (isSqlite(db)) {
-    await sql`pragma wal_checkpoint(truncate)`.execute(db);
-  }
+  if (!isSqlite(db)) return;
+  await db.connection().execute(async (connection) => {
+    const pragma = (text) => sql.raw(`pragma ${text}`).execute(connection);
+    const [{ timeout }] = (await pragma("busy_timeout")).rows;
+    await pragma("busy_timeout = 0");
+    await pragma("wal_checkpoint(truncate)").finally(() =>
+      pragma(`busy_timeout = ${timeout}`),
+    );
+  });
 }
