@@ -16,9 +16,10 @@ export const DAYS_IN_VIEW = {
   office: { back: 30, ahead: 60 },
 };
 
-const asDay = (date) => format(date, "yyyy-MM-dd");
+/** The date in this machine's own time zone. */
+export const localDay = (date) => format(date, "yyyy-MM-dd");
 
-export const dayAfter = (date, days) => asDay(addDays(parseISO(date), days));
+export const dayAfter = (date, days) => localDay(addDays(parseISO(date), days));
 
 /** The days whose jobs a phone holds, on a given day. */
 export function windowAround(today, office) {
@@ -28,7 +29,7 @@ export function windowAround(today, office) {
 
 /** Monday to Sunday. */
 export function weekOf(date) {
-  const from = asDay(startOfISOWeek(parseISO(date)));
+  const from = localDay(startOfISOWeek(parseISO(date)));
   return { from, to: dayAfter(from, 6) };
 }
 

@@ -1,5 +1,6 @@
-import { addYears, differenceInDays, format, parseISO } from "date-fns";
+import { addYears, differenceInDays, parseISO } from "date-fns";
 import { PURGED_NAME } from "../../rules/accounts.js";
+import { localDay } from "../../rules/planning.js";
 import { listMembershipsOf, updateMembership } from "../queries/memberships.js";
 import {
   deleteIdentities,
@@ -20,7 +21,7 @@ const DAYS_TO_KEEP_TRYING_PROVIDER = 25;
 
 /** The last day on which a visit is a legal record, if its checklist makes it one. */
 export const keptThrough = (visit, { keepYears }) =>
-  keepYears && format(addYears(parseISO(visit.date), keepYears), "yyyy-MM-dd");
+  keepYears && localDay(addYears(parseISO(visit.date), keepYears));
 
 /** Erases what identifies the worker, or notes how long the law needs it. */
 async function eraseIdentifyingSteps(trx, visits, { rev, now }) {

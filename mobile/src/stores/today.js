@@ -1,6 +1,6 @@
+import { localDay } from "@rules";
 import { startOfTomorrow } from "date-fns";
 import { create } from "zustand";
-import { localDay } from "@/services/database/database";
 
 const useDay = create(() => localDay(new Date()));
 

@@ -1,10 +1,10 @@
 // Pushing, pulling and scheduling over HTTP, as a person from people.js.
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { format } from "date-fns";
+import { localDay } from "../../../rules/planning.js";
 import { ok } from "./client.js";
 
-export const today = () => format(new Date(), "yyyy-MM-dd");
+export const today = () => localDay(new Date());
 
 export const item = (entity, entityId, payload, op = "upsert") => ({
   id: randomUUID(),

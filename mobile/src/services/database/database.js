@@ -1,11 +1,9 @@
 // One connection behind a queue. A query or an operation is a function of
 // `(tx, input)`, and has the database to itself while it runs.
 import { Mutex } from "async-mutex";
-import { format } from "date-fns";
+import { localDay } from "../../../../rules/index.js";
 import { MIGRATIONS } from "./schema.js";
 import { openTables } from "./tables.js";
-
-export const localDay = (date) => format(date, "yyyy-MM-dd");
 
 /** One random prefix and a counter: still uuids, but a day's worth compresses. */
 function countedIds(hex) {

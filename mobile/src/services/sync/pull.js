@@ -1,4 +1,4 @@
-import { localDay } from "../database/database.js";
+import { localDay } from "../../../../rules/index.js";
 import {
   forgetCursorIfRequested,
   pullCursor,

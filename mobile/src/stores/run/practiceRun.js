@@ -1,5 +1,4 @@
-import { partId, slotId, templateContentSchema } from "@rules";
-import { localDay } from "@/services/database/database";
+import { localDay, partId, slotId, templateContentSchema } from "@rules";
 import { createRun } from "./createRun";
 
 function storageThatKeepsNothing() {

@@ -5,7 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
 import { createClock } from "../../../../server/test/support/clock.js";
-import { localDay } from "../../../src/services/database/database.js";
+import { localDay } from "../../../../rules/index.js";
 import {
   createSession,
   FIRST_SESSION,

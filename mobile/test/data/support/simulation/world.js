@@ -6,7 +6,7 @@ import {
   signIn,
   startCompany,
 } from "../../../../../server/test/support/people.js";
-import { localDay } from "../../../../src/services/database/database.js";
+import { localDay } from "../../../../../rules/index.js";
 import { Refusal } from "../../../../src/services/database/index.js";
 import { openPhone } from "../phone.js";
 import { createDice } from "./dice.js";
