@@ -35,7 +35,6 @@ async function leave(list) {
 }
 
 async function describeWater(list, part, gallons, sanitiser) {
-  await list.tap(`${part}: Pool or spa?`, part);
   await list.type(`${part}: Volume`, gallons);
   await tapAll(list, { Sanitiser: sanitiser, [LOOK]: "Clear" }, part);
 }
@@ -197,7 +196,6 @@ test("in a commercial log, a pH past the limit opens the closure action and a re
   await tapAll(
     list,
     {
-      "Pool or spa?": "Pool",
       Sanitiser: "Chlorine",
       "Stabiliser in use?": "No",
     },

@@ -21,7 +21,7 @@ export {
   likelyMeant,
   parseReading,
 } from "./numbers.js";
-export { nextPartName, numberedPartNames } from "./parts.js";
+export { factInName, nextPartName, numberedPartNames } from "./parts.js";
 export {
   answerFields,
   basisSchema,

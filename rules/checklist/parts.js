@@ -1,5 +1,6 @@
 // The item on which a worker says which pools, zones or rooms a site has.
 import { comparablePartName } from "../ids.js";
+import { seriesFields } from "./memory.js";
 
 function isUnusedAmong(parts) {
   const used = new Set(parts.map(({ name }) => comparablePartName(name)));
@@ -26,6 +27,26 @@ export function partsFields(section, parts) {
     needs: hasParts ? null : "Add at least one",
     parts,
     suggestedNames: section.repeat.suggestions.filter(isUnusedAmong(parts)),
+  };
+}
+
+/**
+ * Whoever added "Spa" has already said that it is one. So a once-only choice
+ * among a section's suggested names takes its memory entry from the part's name.
+ */
+export function factInName({ step, part, section }, date) {
+  if (!part || step.type !== "choice" || step.ask !== "once") return undefined;
+  const names = step.options.map(({ label }) => comparablePartName(label));
+  const suggested = section.repeat.suggestions.map(comparablePartName);
+  const option = step.options[names.indexOf(comparablePartName(part.name))];
+  if (!option || !names.every((name) => suggested.includes(name)))
+    return undefined;
+  return {
+    ...seriesFields(step, part),
+    value: [option.id],
+    at: `${date}T00:00:00.000Z`,
+    date,
+    visitId: null,
   };
 }
 

@@ -15,8 +15,7 @@ async function firstVisit(tour) {
   await startAt(tour, "Priya Raman");
   await stop("Parts", "Add by name");
   await stop("Parts, added", "At this site", "Pool");
-  await press("Next", "Pool");
-  await stop("Reading, no picks", "Pool: Volume");
+  await stop("Reading, no picks", "Pool: Volume", "Next");
   await peek("Can't do", "No access", "Can't do");
   await stop("Summary, unfinished", "Still to do", ALL_STEPS, "Summary");
   await leave(tour);

@@ -3,6 +3,7 @@ import {
   answeredAt,
   answerLines,
   describeValue,
+  factInName,
   flagsOf,
   formatRange,
 } from "@rules";
@@ -24,7 +25,8 @@ const LONGEST_BESIDE_LABEL = 12;
 
 function sourceOf(item, worker) {
   if (item.state === "remembered") {
-    const { visitId, date } = item.remembered;
+    const { visitId, at, date } = item.remembered;
+    if (factInName(item, date)?.at === at) return "Taken from its name";
     return `Remembered from ${visitId ? "a visit" : "the office"} on ${shortDay(date)}`;
   }
   if (item.computed) {
