@@ -45,7 +45,7 @@ export const chemicalsAdded = materials(
 
 export const chemicalsWithDoses = {
   ...chemicalsAdded,
-  help: "Pump running, one product at a time.",
+  help: "Pump running, one product at a time. pH and shock doses are yours to judge.",
   doses: [
     dose("liquidChlorine", freeChlorine, 3),
     dose("sodiumBicarbonate", alkalinity, 100),

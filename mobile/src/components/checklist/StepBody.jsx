@@ -1,5 +1,6 @@
 import { useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
+import MaterialButtons from "./MaterialButtons";
 import CheckStep from "./steps/CheckStep";
 import ChoiceStep from "./steps/ChoiceStep";
 import ComputedStep from "./steps/ComputedStep";
@@ -53,11 +54,12 @@ function Scroller({ place, className, children }) {
 export default function StepBody({ run }) {
   const { item, actions, failure, partCount } = run;
   const Step = item.computed ? ComputedStep : STEPS[item.step.type];
+  const shown = { ...item, value: failure?.value ?? item.value };
   const step = (
     <Step
       key={REDRAWN.includes(item.step.type) ? undefined : item.id}
       {...{ actions, failure, partCount }}
-      item={{ ...item, value: failure?.value ?? item.value }}
+      item={shown}
       draft={run.drafts[item.id]}
       error={run.doubt?.error}
       lastAnswer={run.lastAnswers[item.step.key]}
@@ -65,11 +67,16 @@ export default function StepBody({ run }) {
   );
   if (opensKeyboard(item)) return step;
   return (
-    <Scroller
-      place={item.id}
-      className={Step === ReadingStep ? "py-1.5" : "pb-2 pt-4"}
-    >
-      {step}
-    </Scroller>
+    <>
+      <Scroller
+        place={item.id}
+        className={Step === ReadingStep ? "py-1.5" : "pb-2 pt-4"}
+      >
+        {step}
+      </Scroller>
+      {Step === MaterialsStep && (
+        <MaterialButtons item={shown} actions={actions} />
+      )}
+    </>
   );
 }

@@ -5,7 +5,8 @@ import { ArrowRight } from "../icons";
 const TAPPED_ANSWERS = ["check", "choice"];
 
 function middleButton({ item, failure, actions }, onCantDo) {
-  if (failure) return { title: "Try again", onPress: actions.settle };
+  if (failure)
+    return { title: "Try again", variant: "main", onPress: actions.settle };
   const isTapped = TAPPED_ANSWERS.includes(item.step.type);
   if (item.cantDo || (isTapped && item.result)) {
     return { title: "Clear", onPress: actions.clear };
@@ -17,7 +18,7 @@ function middleButton({ item, failure, actions }, onCantDo) {
 }
 
 export default function StepButtons({ run, onCantDo }) {
-  const { item, drafts, actions } = run;
+  const { item, drafts, failure, actions } = run;
   const middle = middleButton(run, onCantDo);
   // Next always works, but stands out only when the step is ready to be left.
   const isReady = item.done || !item.step.required || Boolean(drafts[item.id]);
@@ -37,7 +38,7 @@ export default function StepButtons({ run, onCantDo }) {
         guarded
         tall
         title="Next"
-        variant={isReady ? "main" : "quiet"}
+        variant={isReady && !failure ? "main" : "quiet"}
         iconAfter={middle ? undefined : ArrowRight}
         className={middle ? "flex-1" : "flex-[2]"}
         onPress={actions.next}

@@ -1,7 +1,5 @@
-import { LIMITS, describeMaterial } from "@rules";
-import { View } from "react-native";
-import Button from "../../Button";
-import { Check, Plus } from "../../icons";
+import { describeMaterial } from "@rules";
+import { Check } from "../../icons";
 import Notice from "../../Notice";
 import Row from "../../Row";
 import RowGroup from "../../RowGroup";
@@ -9,7 +7,7 @@ import StatusPill from "../../StatusPill";
 import Text from "../../Text";
 import DoseCard from "../DoseCard";
 import MaterialSheet from "../MaterialSheet";
-import { formFor, newForm } from "../materialForm";
+import { formFor } from "../materialForm";
 import StepTitle from "../StepTitle";
 
 const NO_ADVICE = { suggestions: [], gaps: [], warning: null, rowsToCheck: [] };
@@ -82,31 +80,6 @@ export default function MaterialsStep({ item, draft, failure, actions }) {
           {item.needs}
         </Text>
       )}
-      <View className="grow flex-row items-end gap-2 py-1">
-        {rows.length < LIMITS.materialsPerStep && (
-          <Button
-            tall
-            guarded
-            title="Add a product"
-            icon={rows.length > 0 ? Plus : undefined}
-            className="shrink grow"
-            variant="quiet"
-            onPress={() => actions.editDraft(newForm(item.step))}
-          />
-        )}
-        {rows.length === 0 && (
-          <Button
-            tall
-            guarded
-            title="None used"
-            variant={item.result?.boolValue === false ? "main" : "quiet"}
-            className="shrink grow"
-            onPress={() =>
-              actions.answer({ boolValue: false }, { movesOn: true })
-            }
-          />
-        )}
-      </View>
       {draft && (
         <MaterialSheet
           step={item.step}
