@@ -18,11 +18,11 @@ const checks = (...labels) =>
 
 const MOWING = { name: "Mowing", steps: checks("Mow", "Trim", "Edge", "Blow") };
 
-async function openEditor(t, prepare) {
+async function openEditor(t, prepare, role = "owner") {
   const app = await startApp(t);
   const company = await startCompany(app.server);
   const prepared = await prepare?.(company);
-  const phone = await app.openPhone(company.owner);
+  const phone = await app.openPhone(company[role]);
   const editor = editorOn(phone);
   await editor.openList();
   return { app, company, prepared, phone, editor };
@@ -107,19 +107,26 @@ test("an owner builds a checklist offline, and a worker runs it", async (t) => {
 });
 
 test("an edit by drag and buttons outlives a kill, and leaves old jobs alone", async (t) => {
-  const office = await openEditor(t, async (company) => {
-    const finished = await scheduleJob(company, { content: MOWING });
-    const answers = MOWING.steps.map(({ label }) =>
-      answer(finished, label, { boolValue: true }),
-    );
-    await pushAll(company.worker, [
-      start(finished),
-      ...answers,
-      complete(finished),
-    ]);
-    await scheduleJob(company, { template: finished.template, routeOrder: 2 });
-    return pull(company.owner);
-  });
+  const office = await openEditor(
+    t,
+    async (company) => {
+      const finished = await scheduleJob(company, { content: MOWING });
+      const answers = MOWING.steps.map(({ label }) =>
+        answer(finished, label, { boolValue: true }),
+      );
+      await pushAll(company.worker, [
+        start(finished),
+        ...answers,
+        complete(finished),
+      ]);
+      await scheduleJob(company, {
+        template: finished.template,
+        routeOrder: 2,
+      });
+      return pull(company.owner);
+    },
+    "dispatcher",
+  );
   const { company, prepared: before, phone, editor } = office;
 
   await editor.tapRow("Mowing");
@@ -144,6 +151,9 @@ test("an edit by drag and buttons outlives a kill, and leaves old jobs alone", a
   await phone.tap("Sign out");
   await phone.see("1 checklist draft not saved");
   await phone.tap("Stay signed in");
+  await phone.tap("Leave company");
+  await phone.see("You have 1 checklist draft not saved");
+  await phone.tap("Cancel");
   await editor.openList();
   await phone.tap("Continue editing Mowing");
   await phone.tap("Go back");

@@ -36,6 +36,10 @@ test("an owner gets from sign-in to a real checklist on a real job, typing three
   );
 
   await phone.openTab("Office");
+  await phone.tap("Invite the crew");
+  await phone.see("New invite code");
+  await phone.tap("Close");
+  await phone.tap("Go back");
   await phone.tap("Hide these steps");
   await phone.seeNo("Bring in your crew");
 });

@@ -66,6 +66,7 @@ export default function SettingsScreen({ navigation }) {
           <LeaveRow
             companyName={workspace.name}
             isOwner={membership.role === "owner"}
+            drafts={drafts}
             onLeave={leaveCompany}
           />
         )}

@@ -22,11 +22,13 @@ import {
   wordsToShare,
 } from "@/stores/members";
 import { useSession } from "@/stores/session";
+import { useUnsavedDrafts } from "@/stores/templateEditor";
 
-export default function MembersScreen({ navigation }) {
+export default function MembersScreen({ navigation, route }) {
   const { workspace, membership } = useSession();
   const { data: crew, error, reload } = useCrew();
-  const [sheet, setSheet] = useState({});
+  const drafts = useUnsavedDrafts().data?.length ?? 0;
+  const [sheet, setSheet] = useState({ composing: route.params?.inviting });
   const { composing, invite, member } = sheet;
   const isOwner = membership.role === "owner";
 
@@ -69,6 +71,7 @@ export default function MembersScreen({ navigation }) {
             <LeaveRow
               companyName={workspace.name}
               isOwner={isOwner}
+              drafts={drafts}
               onLeave={leaveCompany}
             />
           </RowGroup>

@@ -4,10 +4,10 @@ import useAttempt from "@/components/useAttempt";
 import { dismissSetup, useHasOwnJob, useSetupStep } from "@/stores/planning";
 
 const SCREEN_OF = {
-  customer: "CustomerForm",
-  checklist: "Templates",
-  job: "JobForm",
-  crew: "Members",
+  customer: ["CustomerForm"],
+  checklist: ["Templates"],
+  job: ["JobForm"],
+  crew: ["Members", { inviting: true }],
 };
 
 /** Shows nothing once the company is up and running. */
@@ -20,7 +20,7 @@ export default function NextSetupStep() {
   return (
     <NextStepCard
       {...{ step, problem }}
-      onTake={() => navigate(SCREEN_OF[step])}
+      onTake={() => navigate(...SCREEN_OF[step])}
       onOpenJob={hasOwnJob ? () => navigate("NextJob") : undefined}
       onDismiss={() => attempt(dismissSetup)}
     />

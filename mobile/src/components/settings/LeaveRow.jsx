@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { CLOSING_TERMS } from "@rules";
+import { unsavedDraftWords } from "@/utils/accountWords";
 import AttemptDialog from "../AttemptDialog";
 import { Ban, DoorOpen } from "../icons";
 import Row from "../Row";
@@ -7,11 +8,15 @@ import TextField from "../TextField";
 
 const CLOSE_WORD = "close";
 
-function LeaveDialog({ companyName, ...props }) {
+const LEAVING_TERMS =
+  "Your work is sent first. Its jobs and customers then leave this phone, and you need a new code to come back.";
+
+function LeaveDialog({ companyName, drafts, ...props }) {
+  const loss = `You have ${unsavedDraftWords(drafts)}. Leaving erases drafts.`;
   return (
     <AttemptDialog
       title={`Leave ${companyName}?`}
-      message="Your work is sent first. Its jobs and customers then leave this phone, and you need a new code to come back."
+      message={drafts > 0 ? `${loss} ${LEAVING_TERMS}` : LEAVING_TERMS}
       {...props}
     />
   );
@@ -44,7 +49,7 @@ const leaving = { icon: DoorOpen, title: "Leave company", Ask: LeaveDialog };
 const closing = { icon: Ban, title: "Close company", Ask: CloseDialog };
 
 /** An owner cannot leave, only close the company or hand it over. */
-export default function LeaveRow({ companyName, isOwner, onLeave }) {
+export default function LeaveRow({ companyName, isOwner, drafts, onLeave }) {
   const [asking, setAsking] = useState(false);
   const { icon, title, Ask } = isOwner ? closing : leaving;
   return (
@@ -58,6 +63,7 @@ export default function LeaveRow({ companyName, isOwner, onLeave }) {
       {asking && (
         <Ask
           companyName={companyName}
+          drafts={drafts}
           confirmTitle={title}
           onConfirm={onLeave}
           onCancel={() => setAsking(false)}

@@ -1,6 +1,5 @@
 import { useState } from "react";
-import { unsentWords } from "@/utils/accountWords";
-import { counted } from "@/utils/counted";
+import { unsavedDraftWords, unsentWords } from "@/utils/accountWords";
 import AttemptDialog from "../AttemptDialog";
 import { LogOut } from "../icons";
 import Row from "../Row";
@@ -24,7 +23,7 @@ const someUnsent = (count) => ({
 function questionFor(pending, drafts) {
   const question = pending > 0 ? someUnsent(pending) : allSent;
   if (drafts === 0) return question;
-  const unsaved = `${counted(drafts, "checklist draft")} not saved`;
+  const unsaved = unsavedDraftWords(drafts);
   return pending > 0
     ? { ...question, message: `${question.message} You also have ${unsaved}.` }
     : {
