@@ -67,6 +67,7 @@ async function trouble({ app, phone, stop, peek, back }, { owner, worker }) {
   await stop("Sync status, lapsed", "Sign in to sync");
   await back();
   await stop("Next job, lapsed", "Sign in again");
+  await phone.see(/^\d conflicts? to read$/);
   await stop("Sign in again", "Continue with Google", "Sign in again");
 }
 

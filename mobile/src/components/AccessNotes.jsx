@@ -6,7 +6,7 @@ import Text from "./Text";
 export default function AccessNotes({ notes }) {
   if (!notes) return null;
   return (
-    <View className="flex-row gap-2 rounded-field bg-quiet p-3">
+    <View className="flex-row gap-2 rounded-field bg-quiet px-3 py-2">
       <Icon icon={KeyRound} />
       <Text variant="strong" className="flex-1">
         {notes}

@@ -10,9 +10,9 @@ export default function StopFacts({ job, site, templateName }) {
       <View className="gap-2">
         <Fact icon={MapPin} text={site?.address} />
         <Fact icon={Clock} text={windowWords(job)} />
-        <Fact icon={ClipboardList} text={templateName} />
       </View>
       <AccessNotes notes={site?.accessNotes} />
+      <Fact icon={ClipboardList} text={templateName} />
     </>
   );
 }

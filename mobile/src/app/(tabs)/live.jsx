@@ -1,9 +1,10 @@
 // These subscribe by themselves, so that each saved answer redraws only them.
 import { useNavigation } from "@react-navigation/native";
 import NoJob from "@/components/nextJob/NoJob";
+import UnreadConflicts from "@/components/nextJob/UnreadConflicts";
 import SyncBadge from "@/components/SyncBadge";
 import { useIsOffice } from "@/stores/session";
-import { syncNow, useSync, useSyncState } from "@/stores/sync";
+import { syncNow, useSync, useSyncNotices, useSyncState } from "@/stores/sync";
 
 export function LiveSyncBadge() {
   const navigation = useNavigation();
@@ -13,6 +14,17 @@ export function LiveSyncBadge() {
       state={useSyncState()}
       count={count}
       onPress={() => navigation.navigate("SyncStatus")}
+    />
+  );
+}
+
+export function LiveConflicts() {
+  const navigation = useNavigation();
+  const { data: notices = [] } = useSyncNotices();
+  return (
+    <UnreadConflicts
+      count={notices.length}
+      onOpen={() => navigation.navigate("SyncStatus")}
     />
   );
 }

@@ -16,7 +16,7 @@ import {
 } from "@/stores/stops";
 import { useSync } from "@/stores/sync";
 import log from "@/utils/log";
-import { LiveNoJob, LiveSyncBadge } from "./live";
+import { LiveConflicts, LiveNoJob, LiveSyncBadge } from "./live";
 
 function useResumeAfterKill(navigation) {
   useEffect(() => {
@@ -61,6 +61,7 @@ export default function NextJobScreen({ navigation }) {
       footer={footer}
     >
       {error && <Unreadable what="Your route" />}
+      <LiveConflicts />
       {stop && (
         <StopCard
           stop={stop}

@@ -13,23 +13,21 @@ export default function StopCard({ stop, route, onPress }) {
   return (
     <Touchable
       accessibilityHint="Opens the job's details"
-      className="gap-3 rounded-card border-2 border-edge bg-card p-4"
+      className="gap-2 rounded-card border-2 border-edge bg-card px-4 py-3"
       onPress={onPress}
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="strong" tone="soft">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="strong" tone="soft" className="grow">
           {index < 0
             ? relativeDay(job.date)
             : `Stop ${index + 1} of ${route.length}`}
         </Text>
-        <JobStatus status={job.status} />
+        <View className="flex-row items-center gap-1">
+          <JobStatus status={job.status} />
+          <Icon icon={ChevronRight} />
+        </View>
       </View>
-      <View className="flex-row items-center gap-2">
-        <Text variant="title" className="flex-1">
-          {customer?.name}
-        </Text>
-        <Icon icon={ChevronRight} size={28} />
-      </View>
+      <Text variant="title">{customer?.name}</Text>
       <StopFacts {...stop} />
     </Touchable>
   );
