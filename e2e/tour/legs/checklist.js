@@ -11,7 +11,7 @@ async function leave({ press }) {
 }
 
 async function firstVisit(tour) {
-  const { stop, peek, press } = tour;
+  const { stop, peek } = tour;
   await startAt(tour, "Priya Raman");
   await stop("Parts", "Add by name");
   await stop("Parts, added", "At this site", "Pool");

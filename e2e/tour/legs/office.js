@@ -1,9 +1,15 @@
 import {
+  complete,
+  photo,
   pull,
   pushAll,
+  scheduleJob,
   skip,
+  start,
   today,
 } from "../../../server/test/support/work.js";
+import { ok } from "../../support/app.js";
+import { uploadPhoto } from "../../support/office.js";
 
 async function planning({ stop, look, peek, press, back }) {
   await stop("Day board", "Lena Brandt", "Day board");
@@ -54,6 +60,34 @@ async function records({ stop, look, peek, back }) {
   await look("Export", "Export CSV", "Export");
 }
 
+/** A photo is added to a finished job, and someone leaves with stops still to do. */
+async function looseEnds({ phone, stop, look, press, back }, company) {
+  const { owner, worker } = company;
+  const job = await scheduleJob(company, { customer: "Lois Tardy" });
+  const takenAt = new Date(Date.now() + 60_000).toISOString();
+  const [first, late] = [
+    photo(job, "After photo"),
+    photo(job, "After photo", { takenAt }),
+  ];
+  await pushAll(worker, [start(job), first, complete(job), late]);
+  await uploadPhoto(worker, late);
+  const { memberships } = await pull(owner);
+  const leaver = memberships.find(
+    ({ displayName }) => displayName === "Lena Brandt",
+  );
+  await ok(owner.delete(`/members/${leaver.userId}`));
+  await press("Synced", "Retry", "Go back", "Needs attention", /Lois Tardy/);
+  await phone.button("Enlarge photo 1").scrollIntoViewIfNeeded();
+  await look("Job review, late photo", "Changed after completion");
+  await back();
+  await stop("Day board, needs a worker", "Needs a worker", "Day board");
+  await look(
+    "Day board, stops with no worker",
+    "Today, Lena Brandt",
+    /^Show .*Needs a worker/,
+  );
+}
+
 async function crew({ stop, peek, press, back, dismiss }) {
   await stop("Members", "Wes Okafor", "Members");
   await stop("Member", "Make owner", /Wes Okafor/);
@@ -80,10 +114,12 @@ export default async function office(tour) {
     ({ date, routeOrder }) => date === today() && routeOrder === 1,
   );
   await pushAll(worker, [skip(first, "Gate locked")]);
-  await app.signIn(phone, await sample("owner"));
+  const owner = await sample("owner");
+  await app.signIn(phone, owner);
   await stop("Office", /to review/, "Office");
   await planning(tour);
   await customers(tour);
   await records(tour);
+  await looseEnds(tour, { owner, worker });
   await crew(tour);
 }

@@ -3,7 +3,7 @@ import { useMemo, useState } from "react";
 import { windowWords } from "@/utils/dates";
 import Button from "../Button";
 import EmptyState from "../EmptyState";
-import { TriangleAlert } from "../icons";
+import { CalendarDays, TriangleAlert } from "../icons";
 import JobStatus from "../JobStatus";
 import Row from "../Row";
 import RowGroup from "../RowGroup";
@@ -32,10 +32,21 @@ function Stop({ stop, number, origin, onPress }) {
   );
 }
 
+function NoJobs() {
+  return (
+    <EmptyState
+      icon={CalendarDays}
+      title="No jobs on this day"
+      message="Add one, or go to a planned day and copy it forward."
+    />
+  );
+}
+
 /** `onMove` gets a group's open job ids, and `onReorder` the member whose route it is. */
 export default function BoardList({ board, onOpen, onMove, onReorder }) {
   const [unfolded, setUnfolded] = useState([]);
   const rows = useMemo(() => boardRows(board, unfolded), [board, unfolded]);
+  if (rows.length === 0) return <NoJobs />;
   const draw = {
     heading: ({ title, detail, jobIds, reorders }) => (
       <BoardHeading
@@ -65,14 +76,7 @@ export default function BoardList({ board, onOpen, onMove, onReorder }) {
       renderItem={({ item }) => draw[item.type](item)}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
-      ListFooterComponent={
-        board.routes.length === 0 ? (
-          <EmptyState
-            title="No jobs on this day"
-            message="Add one, or go to a planned day and copy it forward."
-          />
-        ) : null
-      }
+      ListFooterComponent={board.routes.length === 0 ? <NoJobs /> : null}
     />
   );
 }

@@ -33,7 +33,7 @@ function Tile({ label, picture, isSignature, size, onOpen }) {
   return (
     <View className={`${frame} items-center justify-center gap-1 bg-quiet p-1`}>
       <Icon icon={icon} />
-      <Text variant="label" className="text-center">
+      <Text variant="caption" className="text-center">
         {text}
       </Text>
     </View>
