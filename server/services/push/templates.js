@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import {
+  derivedId,
   templateContentSchema,
   templateProblems,
 } from "../../../rules/index.js";
@@ -30,12 +31,36 @@ export async function addVersion({ rows, now }, { id, versionId, content }) {
   });
 }
 
-/** Versions are numbered as they arrive, so a copy of the newer one goes on top. */
-const makeCurrentAgain = ({ rows }, { templateId, content, createdAt }) =>
-  addVersion(
-    { rows, now: createdAt },
-    { id: templateId, versionId: randomUUID(), content },
+// No phone can send a copy again after a restore, so its id says what it copies.
+const RANDOM_DIGITS = 8;
+const copyPrefix = ({ templateId, content }) =>
+  derivedId("copy", templateId, JSON.stringify(content)).slice(
+    0,
+    -RANDOM_DIGITS,
   );
+
+const addCopy = (rows, { templateId, content, createdAt }, versionId) =>
+  addVersion({ rows, now: createdAt }, { id: templateId, versionId, content });
+
+/** Versions are numbered as they arrive, so a copy of the newer one goes on top. */
+const makeCurrentAgain = (rows, newer) =>
+  addCopy(rows, newer, copyPrefix(newer) + randomUUID().slice(-RANDOM_DIGITS));
+
+/** The version with this id. A copy that a restore lost is made again. */
+export async function recoverVersion(rows, templateId, versionId) {
+  const stored = await rows.find("templateVersions", versionId);
+  if (stored) return stored;
+  const original = (await rows.children("templateVersions", templateId)).find(
+    (version) => versionId.startsWith(copyPrefix(version)),
+  );
+  if (!original) return undefined;
+  const newest = await newestVersion(rows, templateId);
+  const copy = await addCopy(rows, original, versionId);
+  if (copyPrefix(newest) !== copyPrefix(copy)) {
+    await makeCurrentAgain(rows, newest);
+  }
+  return copy;
+}
 
 export async function applyTemplate(push, { entityId, op, payload }) {
   const { rows } = push;
@@ -62,7 +87,7 @@ export async function applyTemplate(push, { entityId, op, payload }) {
       const unused = taken ? freshId : versionId;
       await addVersion(push, { id: entityId, versionId: unused, content });
       if (push.isResent && newest?.createdAt > push.now) {
-        await makeCurrentAgain(push, newest);
+        await makeCurrentAgain(rows, newest);
       }
     }
   }

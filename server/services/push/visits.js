@@ -6,7 +6,8 @@ import {
   raisesStatus,
   visitId,
 } from "../../../rules/index.js";
-import { Rejected, waitIfRestored } from "./verdicts.js";
+import { recoverVersion } from "./templates.js";
+import { Rejected, waitIfRestored, Waiting } from "./verdicts.js";
 
 /** Something new to look at puts a reviewed visit back before the office. */
 export function withConflicts(visit, codes) {
@@ -55,7 +56,12 @@ export async function visitFor(push, job, { run, seen }) {
   }
   // Work is filed only under a site that the job had while the sender held it.
   if (!heldThere) visit.siteId = holdings.at(-1).siteId;
-  await rows.require("templateVersions", visit.templateVersionId, "visit");
+  const version = await recoverVersion(
+    rows,
+    job.templateId,
+    visit.templateVersionId,
+  );
+  if (!version) throw new Waiting("visit");
   return visit;
 }
 
