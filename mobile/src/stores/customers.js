@@ -17,7 +17,8 @@ import {
 } from "@/services/database/queries/planning";
 import { read, run, useLiveQuery } from "./data";
 
-const FIRST_PAGE = 30;
+// One screenful, as each row may be a read from disk. The list then asks for more.
+const FIRST_PAGE = 12;
 
 /**
  * `{text, setText, customers, loading, error, hasMore, showMore}`, and the text
