@@ -26,4 +26,5 @@ module.exports = {
     "^@rules$": "<rootDir>/../rules/index.js",
   },
   testTimeout: 60_000,
+  maxWorkers: 2,
 };

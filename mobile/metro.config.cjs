@@ -7,6 +7,8 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders.push(join(__dirname, "../rules"));
 // The browser's encrypted database is SQLite compiled to WebAssembly.
 config.resolver.assetExts.push("wasm");
+// On two cores Metro would use one.
+config.maxWorkers = Math.max(2, config.maxWorkers);
 
 module.exports = withNativeWind(config, {
   input: join(__dirname, "src/styles/global.css"),
