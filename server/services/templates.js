@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import { derivedId, starters, templateProblems } from "../../rules/index.js";
 import { refusal } from "../errors.js";
 import { changeWorkspace } from "./access.js";
-import { addVersion, newestVersion } from "./push/templates.js";
+import { addVersion, newestVersion } from "./push/templateVersions.js";
 import { Rejected } from "./push/verdicts.js";
 import { WorkingSet } from "./push/workingSet.js";
 import { templateView } from "./views.js";

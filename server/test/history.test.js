@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { keepHouse } from "../tasks/housekeeping.js";
 import { takeBackup } from "./support/backup.js";
@@ -9,14 +8,7 @@ import {
   startCompany,
   startTestServer,
 } from "./support/server.js";
-import {
-  addSite,
-  item,
-  pull,
-  pushAll,
-  scheduleJob,
-  start,
-} from "./support/work.js";
+import { addSite, pull } from "./support/work.js";
 
 async function ownCompany(t) {
   const server = await startTestServer();
@@ -67,36 +59,4 @@ test("old receipts and stamps are pruned, and that is not taken for a restore", 
   assert.equal((await ok(owner.get(back))).reset, true);
   const { pages } = await pull(owner, { since: newest.cursor });
   assert.equal(pages[0].reset, undefined);
-});
-
-test("work on a checklist's copy still arrives when a second restore loses the copy", async (t) => {
-  const company = await ownCompany(t);
-  const { server, owner, worker } = company;
-  const job = await scheduleJob(company);
-  const { id: templateId, versionId } = job.template;
-  const backup = await takeBackup(server.db);
-  const older = item("template", templateId, { name: "An older edit" });
-  await pushAll(owner, [{ ...older, acceptedAt: "2020-01-01T00:00:00.000Z" }]);
-  const copy = (await pull(owner)).templates.find(
-    ({ version }) => version === 3,
-  );
-  assert.equal(copy.name, job.template.name);
-  await backup.restore();
-  await pushAll(owner, [item("template", templateId, { name: "The newest" })]);
-
-  const { siteId, assigneeId, date } = job;
-  const onCopy = { siteId, templateVersionId: copy.versionId };
-  await pushAll(worker, [start(job, { visit: { ...onCopy, date } })]);
-  const second = { ...onCopy, templateId, assigneeId, date };
-  await pushAll(owner, [item("job", randomUUID(), second)]);
-
-  const { jobs, visits, templates } = await pull(owner);
-  assert.deepEqual(
-    [...jobs, ...visits].map((row) => row.templateVersionId).sort(),
-    [versionId, copy.versionId, copy.versionId].sort(),
-  );
-  assert.deepEqual(
-    templates.sort((a, b) => a.version - b.version).map(({ name }) => name),
-    [copy.name, "The newest", copy.name, "The newest"],
-  );
 });

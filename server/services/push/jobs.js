@@ -11,7 +11,7 @@ import {
 } from "../../../rules/index.js";
 import { listMembers } from "../../queries/memberships.js";
 import { lastVersionByOthers, saveJob, saveOfficeChange } from "./jobRows.js";
-import { newestVersion, recoverVersion } from "./templates.js";
+import { newestVersion, recoverVersion } from "./templateVersions.js";
 import {
   invalid,
   parseOrReject,
@@ -50,7 +50,7 @@ function withoutCopiedFields({ userId }, stored, payload) {
 
 async function namedVersion(rows, templateId, fields) {
   if (fields.templateVersionId) {
-    return recoverVersion(rows, templateId, fields.templateVersionId);
+    return recoverVersion(rows, fields.templateVersionId);
   }
   if (!fields.templateVersion) return newestVersion(rows, templateId);
   const versions = await rows.children("templateVersions", templateId);

@@ -6,7 +6,7 @@ import {
   raisesStatus,
   visitId,
 } from "../../../rules/index.js";
-import { recoverVersion } from "./templates.js";
+import { recoverVersion } from "./templateVersions.js";
 import { Rejected, waitIfRestored, Waiting } from "./verdicts.js";
 
 /** Something new to look at puts a reviewed visit back before the office. */
@@ -56,11 +56,7 @@ export async function visitFor(push, job, { run, seen }) {
   }
   // Work is filed only under a site that the job had while the sender held it.
   if (!heldThere) visit.siteId = holdings.at(-1).siteId;
-  const version = await recoverVersion(
-    rows,
-    job.templateId,
-    visit.templateVersionId,
-  );
+  const version = await recoverVersion(rows, visit.templateVersionId);
   if (!version) throw new Waiting("visit");
   return visit;
 }
