@@ -99,6 +99,7 @@ test("a salt pool with a spa is described once, dosed by its own volumes, and kn
     first.answers["Pool: Chemicals added"],
     "32 fl oz Liquid chlorine (12%)",
   );
+  assert.equal(first.answers["Spa: Pool or spa?"], "Spa");
   assert.equal(first.answers["Spa: Chemicals added"], "None used");
   assert.equal(first.answers["Pool: Salt"], "3,200 ppm");
   assert.equal(first.answers["Spa: Salt"], undefined);

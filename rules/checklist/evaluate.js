@@ -4,7 +4,7 @@ import { adviseDoses } from "./doses.js";
 import { flagsOf } from "./flags.js";
 import { hiddenItem, showItem, slotId } from "./items.js";
 import { groupBy, indexMemory, latestMemory } from "./memory.js";
-import { factInName, partsFields, partsStep } from "./parts.js";
+import { partsFields, partsStep } from "./parts.js";
 
 const slotOf = ({ stepId, partId }) => slotId(stepId, partId);
 
@@ -33,13 +33,13 @@ function indexSlots({ results, photos, memory, history, date }) {
   const known =
     history.length > 0 ? indexMemory([...memory, ...history]) : null;
 
-  return ({ id, step, part, section }) => {
+  return ({ id, step, part }) => {
     const entries = remembered(step, part);
     const answers = resultsBySlot.get(id)?.sort(ascendingBy("recordedAt"));
     return {
       result: answers?.[answers.length - 1] ?? null,
       photos: photosBySlot.get(id)?.sort(ascendingBy("takenAt")) ?? [],
-      latest: entries[0] ?? factInName({ step, part, section }, date),
+      latest: entries[0],
       previous: (known?.(step, part) ?? entries).filter(({ value }) =>
         answersStep(step, value),
       ),

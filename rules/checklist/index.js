@@ -21,7 +21,7 @@ export {
   likelyMeant,
   parseReading,
 } from "./numbers.js";
-export { factInName, nextPartName, numberedPartNames } from "./parts.js";
+export { nextPartName, numberedPartNames, optionInName } from "./parts.js";
 export {
   answerFields,
   basisSchema,

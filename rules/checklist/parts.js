@@ -1,6 +1,5 @@
 // The item on which a worker says which pools, zones or rooms a site has.
 import { comparablePartName } from "../ids.js";
-import { seriesFields } from "./memory.js";
 
 function isUnusedAmong(parts) {
   const used = new Set(parts.map(({ name }) => comparablePartName(name)));
@@ -30,25 +29,17 @@ export function partsFields(section, parts) {
   };
 }
 
-/**
- * Whoever added "Spa" has already said that it is one. So a once-only choice
- * among a section's suggested names takes its memory entry from the part's name.
- */
-export function factInName({ step, part, section }, date) {
-  if (!part || step.type !== "choice" || step.ask !== "once") return undefined;
-  const names = step.options.map(({ label }) => comparablePartName(label));
-  const suggested = section.repeat.suggestions.map(comparablePartName);
-  const option = step.options[names.indexOf(comparablePartName(part.name))];
-  if (!option || !names.every((name) => suggested.includes(name)))
-    return undefined;
-  return {
-    ...seriesFields(step, part),
-    value: [option.id],
-    at: `${date}T00:00:00.000Z`,
-    date,
-    visitId: null,
-  };
-}
+/** The key of "Pool or spa?". No other question is sure to ask what a part is. */
+export const WATER_TYPE_KEY = "pool.type";
+
+/** The id of the option that an item's part is named after, if that answers it. */
+export const optionInName = ({ step, part }) =>
+  part && step.type === "choice" && step.key === WATER_TYPE_KEY
+    ? step.options.find(
+        ({ label }) =>
+          comparablePartName(label) === comparablePartName(part.name),
+      )?.id
+    : undefined;
 
 /** The next `count` free names of "Zone 1", "Zone 2", … for a parts item. */
 export function numberedPartNames({ section, parts }, count) {

@@ -1,5 +1,5 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { templateContentSchema } from "@rules";
+import { starters, templateContentSchema } from "@rules";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { BackHandler, Platform } from "react-native";
@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 import AppFrame from "@/components/AppFrame";
 import Runner from "@/components/checklist/Runner";
 import { createRun } from "@/stores/run/createRun";
+import { createPracticeRun } from "@/stores/run/practiceRun";
 import { useBounceSpot } from "@/utils/bounce";
 import log from "@/utils/log";
 
@@ -178,4 +179,26 @@ test.each([
   expect(disk.saved).toMatchObject([
     { base64: PNG_HEADER, width: 320, height: 192, signerName: "Ada" },
   ]);
+});
+
+test("a part added as Spa is recorded as one and not asked, and Back corrects it", async () => {
+  const { content } = starters.find(({ slug }) => slug === "pool-weekly");
+  const run = createPracticeRun(content);
+  const { actions } = run.getState();
+  const shown = () => run.getState().item;
+  const valueOf = (title) =>
+    run.getState().evaluation.asked.find((item) => item.title === title).value;
+  await actions.addParts(() => ["spa", "Main"]);
+  expect(valueOf("Main: Pool or spa?")).toBeNull();
+  await actions.next();
+  expect(shown().title).toBe("spa: Volume");
+
+  await actions.back();
+  const [pool, spa] = shown().step.options;
+  expect(shown().value).toEqual([spa.id]);
+  await actions.answer({ choices: [pool.id] });
+  await actions.back();
+  await actions.addParts(() => ["spa"]);
+  await actions.next();
+  expect(shown().value).toEqual([pool.id]);
 });

@@ -1,5 +1,6 @@
 // The water's facts and tests. Every pool starter uses these keys and this kind
 // of part, so a site has one history for each pool or spa.
+import { WATER_TYPE_KEY } from "../../checklist/parts.js";
 import {
   ONCE,
   choice,
@@ -18,7 +19,7 @@ export const FOR_EACH_POOL = {
 };
 
 export const poolOrSpa = choice("Pool or spa?", ["Pool", "Spa"], {
-  key: "pool.type",
+  key: WATER_TYPE_KEY,
   ...ONCE,
 });
 export const IN_A_SPA = when(is(poolOrSpa, "Spa"));

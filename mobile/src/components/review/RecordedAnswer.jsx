@@ -3,7 +3,6 @@ import {
   answeredAt,
   answerLines,
   describeValue,
-  factInName,
   flagsOf,
   formatRange,
 } from "@rules";
@@ -25,8 +24,7 @@ const LONGEST_BESIDE_LABEL = 12;
 
 function sourceOf(item, worker) {
   if (item.state === "remembered") {
-    const { visitId, at, date } = item.remembered;
-    if (factInName(item, date)?.at === at) return "Taken from its name";
+    const { visitId, date } = item.remembered;
     return `Remembered from ${visitId ? "a visit" : "the office"} on ${shortDay(date)}`;
   }
   if (item.computed) {

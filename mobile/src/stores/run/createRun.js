@@ -50,6 +50,7 @@ export function createRun({ record, progress, storage }) {
     (change) => {
       record = { ...record, ...change };
       evaluation = evaluateChecklist(record);
+      return evaluation;
     },
   );
 

@@ -1,10 +1,17 @@
 // Which step comes next. A place is an item's id, or SUMMARY.
+import { optionInName } from "@rules";
+
 export const SUMMARY = "summary";
 
 const indexOf = ({ items }, place) =>
   place === SUMMARY ? items.length : items.findIndex(({ id }) => id === place);
 
 const isAsked = (item) => item.state === "asked";
+
+const isAnsweredByName = (item) =>
+  optionInName(item) && item.value?.includes(optionInName(item));
+
+const isToShow = (item) => isAsked(item) && !isAnsweredByName(item);
 
 /** The item at a place, unless the place is the summary or is now hidden. */
 export const itemAt = ({ items }, place) =>
@@ -20,7 +27,7 @@ export function startingPlace(evaluation, place) {
 export function placeAfter(evaluation, place, returnTo) {
   const from = indexOf(evaluation, place) + 1;
   if (!returnTo)
-    return evaluation.items.slice(from).find(isAsked)?.id ?? SUMMARY;
+    return evaluation.items.slice(from).find(isToShow)?.id ?? SUMMARY;
   const necessary = evaluation.items
     .slice(from, Math.max(from, indexOf(evaluation, returnTo)))
     .find((item) => isAsked(item) && item.step.required && !item.done);

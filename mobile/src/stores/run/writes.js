@@ -1,5 +1,5 @@
 // Each write commits to the storage first, then gives the change to the run's record.
-import { answerFields, slotId } from "@rules";
+import { answerFields, optionInName, slotId } from "@rules";
 import { z } from "zod";
 
 const answerSchema = z.object(answerFields);
@@ -16,7 +16,7 @@ const outside = (item) => (row) => slotId(row.stepId, row.partId) !== item.id;
  * saveAnswer(slot, fields) and addPhoto(slot, picture), which give the row;
  * saveSignature(slot, signature), which gives the slot's {results, photos};
  * addParts(added, present), which gives all the visit's parts; clearAnswer(slot),
- * deletePhoto(photo) and retirePart(part).
+ * deletePhoto(photo) and retirePart(part). `apply(change)` gives the new evaluation.
  */
 export function createWrites(storage, getRecord, apply) {
   async function saveAnswer(item, fields) {
@@ -57,7 +57,14 @@ export function createWrites(storage, getRecord, apply) {
     const { basis } = getRecord();
     const added = names.map((name) => ({ kind, name }));
     const parts = await storage.addParts(added, basis.parts);
-    apply({ basis: { ...basis, parts } });
+    const { asked } = apply({ basis: { ...basis, parts } });
+    // Whoever adds "Spa" has just said that it is one.
+    for (const each of asked) {
+      const option = optionInName(each);
+      if (option && !each.result && names.includes(each.part.name)) {
+        await saveAnswer(each, { choices: [option] });
+      }
+    }
   }
 
   async function retirePart(part) {
