@@ -41,7 +41,7 @@ test("an irrigation check repeats for each of 8 zones", async (t) => {
   );
 });
 
-test("an application record takes two products, and offers the licence number next time", async (t) => {
+test("an application record takes two products, and offers them and the licence number next time", async (t) => {
   const content = starterContent("Application record");
   const { phone, list, atOffice } = await startWorkday(t, [
     { content },
@@ -101,4 +101,13 @@ test("an application record takes two products, and offers the licence number ne
   assert.equal(await phone.field("Licence number").inputValue(), "");
   await phone.tap("TX-0451");
   assert.equal(await phone.field("Licence number").inputValue(), "TX-0451");
+
+  await list.openOverview();
+  await phone.text("Products applied").tap();
+  await phone.tap("Add a product");
+  await phone.button("Weed-Go").waitFor();
+  await phone.tap("Grub-Stop");
+  assert.equal(await phone.field("Amount").inputValue(), "");
+  await fill({ Amount: "9" });
+  await phone.see("9 lb Grub-Stop (reg. 300-400, rate 2.4 lb)");
 });

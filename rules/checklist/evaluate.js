@@ -4,7 +4,7 @@ import { adviseDoses } from "./doses.js";
 import { flagsOf } from "./flags.js";
 import { hiddenItem, showItem, slotId } from "./items.js";
 import { groupBy, indexMemory, latestMemory } from "./memory.js";
-import { partsFields, partsStep } from "./parts.js";
+import { askAgainForParts, partsFields, partsStep } from "./parts.js";
 
 const slotOf = ({ stepId, partId }) => slotId(stepId, partId);
 
@@ -98,8 +98,9 @@ function buildItems(template, { parts, memory }, slotFor) {
     }
   }
 
-  // Last, since an answer further down can also forbid a dose.
+  // Last, since these also depend on answers further down.
   const items = [...itemsById.values()];
+  askAgainForParts(items);
   const memoryByPart = groupBy(memory, ({ partId }) => partId ?? null);
   adviseDoses(items, (part) => ({
     ...scopeOf(part),

@@ -1,5 +1,6 @@
 // The item on which a worker says which pools, zones or rooms a site has.
 import { comparablePartName } from "../ids.js";
+import { groupBy } from "./memory.js";
 
 function isUnusedAmong(parts) {
   const used = new Set(parts.map(({ name }) => comparablePartName(name)));
@@ -27,6 +28,23 @@ export function partsFields(section, parts) {
     parts,
     suggestedNames: section.repeat.suggestions.filter(isUnusedAmong(parts)),
   };
+}
+
+/**
+ * A spa service at a site with only a pool on file would ask nothing. So the parts
+ * are asked for again where none on file has any step of every visit to do.
+ */
+export function askAgainForParts(items) {
+  const everyVisit = groupBy(
+    items.filter(({ part, step }) => part && step.ask === "visit"),
+    ({ part }) => part.kind,
+  );
+  for (const item of items.filter(({ parts }) => parts)) {
+    const isPassedOver = everyVisit
+      .get(item.section.repeat.kind)
+      ?.every(({ part, state }) => part.added || state === "hidden");
+    if (isPassedOver) item.state = "asked";
+  }
 }
 
 /** The key of "Pool or spa?". No other question is sure to ask what a part is. */

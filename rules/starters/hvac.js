@@ -22,7 +22,7 @@ import { airTemperature, officeNote } from "./commonSteps.js";
 const system = choice(
   "System type",
   ["Air conditioner", "Heat pump", "Gas furnace"],
-  { key: "hvac.system", help: "Pick all that apply.", multiple: true, ...ONCE },
+  { key: "hvac.system", multiple: true, ...ONCE },
 );
 const COOLS = whenAny(
   includes(system, "Air conditioner"),

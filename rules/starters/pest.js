@@ -54,12 +54,16 @@ export const pestService = starter({
         choice("Activity", ["None", "Light", problem("Heavy")], {
           allowCantDo: true,
         }),
-        choice("Station left", [
-          "As found",
-          "Rebaited or reset",
-          "Replaced",
-          problem("Damaged or missing"),
-        ]),
+        choice(
+          "Station left",
+          [
+            "As found",
+            "Rebaited or reset",
+            "Replaced",
+            problem("Damaged or missing"),
+          ],
+          { allowCantDo: true },
+        ),
       ],
       {
         repeat: { kind: "station", noun: "Station" },

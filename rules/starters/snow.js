@@ -45,7 +45,7 @@ export const snowVisit = starter({
       choice("Pavement state", ["Dry", "Wet", "Slush", "Snow", "Ice"]),
     ]),
     section("Work", [
-      must("Dry salt left on the truck?", {
+      fault("Spreading dry salt?", {
         help: "Below 15 °F (−9 °C) it does not melt ice. Use sand or a cold-weather product.",
         ...when(below(pavement, 15)),
       }),

@@ -109,6 +109,30 @@ test("a salt pool with a spa is asked its facts and monthly tests on the first v
   assert.equal(spaOnly.item("Spa: pH").previous[0].value, 7.6);
 });
 
+function spaServiceAfter(part) {
+  return visitWith("pool-weekly")
+    .addParts("water", part)
+    .answer({ [`${part}: Pool or spa?`]: part })
+    .answerEverything()
+    .next({ date: "2026-06-22", template: starterContent("pool-spa") });
+}
+
+test("spa service asks for the spa where only a pool is on file", () => {
+  assert.equal(spaServiceAfter("Spa").item("Pool or spa").state, "remembered");
+  const visit = spaServiceAfter("Pool");
+  assert.equal(visit.item("Pool or spa").state, "asked");
+  visit.addParts("water", "Tub").answer({ "Tub: Pool or spa?": "Spa" });
+  assert.equal(visit.item("Pool or spa").state, "asked");
+  assert.equal(visit.item("Tub: pH").state, "asked");
+});
+
+test("a refilled spa is not judged by its old water's calcium", () => {
+  const visit = spaServiceAfter("Spa").answer({
+    "Spa: Drained and refilled?": true,
+  });
+  assert.ok(missing(visit).includes("Spa: Calcium"));
+});
+
 test("a filter clean sets the baseline that the weekly visit compares with", () => {
   const weekly = visitWith("pool-filter")
     .answer({ "Filter type": "Cartridge", "Pressure after": 11 })
@@ -182,5 +206,5 @@ test("the grass sets the mowing height, and the weather what is tested or spread
   assert.deepEqual([splitAt(59), splitAt(60)], ["hidden", "asked"]);
 
   const snow = visitWith("snow").answer({ "Pavement temperature": 14 });
-  assert.ok(missing(snow).includes("Dry salt left on the truck?"));
+  assert.ok(missing(snow).includes("Spreading dry salt?"));
 });

@@ -160,7 +160,10 @@ test("the site remembers an unsent visit, exactly as the server then does", asyn
 
   const volume = await itemOf(phone, await begin(phone, again), "Volume");
   assert.deepEqual([volume.state, volume.value], ["remembered", 12000]);
-  assert.equal(await phone.read(lastAnswer, { key: "licence" }), "AZ-114");
+  assert.equal(
+    await phone.read(lastAnswer, { type: "note", key: "licence" }),
+    "AZ-114",
+  );
   const unsent = await phone.read(siteMemory, job);
   await phone.sync();
   const { entries, recentVisits } = await phone.read(siteMemory, job);

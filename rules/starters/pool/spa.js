@@ -12,12 +12,12 @@ import { chemicalsWithDoses } from "./chemicals.js";
 import {
   FOR_EACH_POOL,
   IN_A_SPA,
+  fullWaterTests,
   poolOrSpa,
   sanitiser,
   volume,
   waterLook,
   waterTemperature,
-  waterTests,
 } from "./water.js";
 
 // A site's pool is a part of the same kind, and this visit passes it over.
@@ -28,7 +28,10 @@ export const spaService = starter({
   trade: "pool",
   name: "Spa service",
   sections: [
-    section("This site", [poolOrSpa], FOR_EACH_POOL),
+    section("This site", [poolOrSpa], {
+      ...FOR_EACH_POOL,
+      help: "This visit tests only spas. List the pool too, for other visits.",
+    }),
     section(
       "Test the water",
       [
@@ -41,7 +44,8 @@ export const spaService = starter({
           ...every(90),
         }),
         { ...waterTemperature, picks: [90, 96, 98, 100, 101, 102, 104, 106] },
-        ...waterTests.filter((step) => step !== waterTemperature),
+        // Every time, as after a refill last month's readings are of other water.
+        ...fullWaterTests.filter(({ key }) => key !== waterTemperature.key),
       ],
       FOR_EACH_SPA,
     ),

@@ -156,7 +156,7 @@ export const waterTests = [
   waterBalance,
 ];
 
-/** Opening and closing test everything, however recently it was tested. */
+/** Every test, however recently it was taken. */
 export const fullWaterTests = waterTests.map((step) => ({
   ...step,
   ask: "visit",

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { View } from "react-native";
 import AttemptDialog from "@/components/AttemptDialog";
 import Button from "@/components/Button";
 import GroupHeading from "@/components/GroupHeading";
 import { RefreshCw } from "@/components/icons";
+import List from "@/components/List";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
 import Conflict from "@/components/syncStatus/Conflict";
@@ -89,7 +89,7 @@ export default function SyncStatusScreen({ navigation }) {
       onBack={navigation.goBack}
       footer={footer}
     >
-      <FlashList
+      <List
         data={[...groups].sort((a, b) => hasFailed(b) - hasFailed(a))}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -97,7 +97,6 @@ export default function SyncStatusScreen({ navigation }) {
             <UnsentCard group={item} onDiscard={setToDiscard} />
           </View>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: 16 }}
         ListHeaderComponent={header}
       />

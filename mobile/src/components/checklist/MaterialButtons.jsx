@@ -2,10 +2,10 @@ import { LIMITS } from "@rules";
 import { View } from "react-native";
 import Button from "../Button";
 import { Plus } from "../icons";
-import { newForm } from "./materialForm";
+import { newForm, productsToOffer } from "./materialForm";
 
 /** These stay in view however many suggested doses scroll above them. */
-export default function MaterialButtons({ item, actions }) {
+export default function MaterialButtons({ item, lastAnswer, actions }) {
   const count = Array.isArray(item.value) ? item.value.length : 0;
   return (
     <View className="flex-row gap-2 px-4 py-2">
@@ -17,7 +17,9 @@ export default function MaterialButtons({ item, actions }) {
           icon={count > 0 ? Plus : undefined}
           className="shrink grow"
           variant="quiet"
-          onPress={() => actions.editDraft(newForm(item.step))}
+          onPress={() =>
+            actions.editDraft(newForm(productsToOffer(item.step, lastAnswer)))
+          }
         />
       )}
       {count === 0 && (

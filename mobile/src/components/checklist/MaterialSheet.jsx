@@ -19,7 +19,7 @@ function ProductList({ products, onChange }) {
       {products.map((product) => (
         <Row
           guarded
-          key={product.id}
+          key={product.id ?? product.name}
           title={product.name}
           subtitle={
             product.strength
@@ -62,6 +62,7 @@ function AmountPad({ form, error, onEdit, onEnter }) {
 
 export default function MaterialSheet({
   step,
+  products,
   form,
   failure,
   onChange,
@@ -99,9 +100,7 @@ export default function MaterialSheet({
       footer={footer}
       onClose={() => (form.typed ? setDiscarding(true) : onClose())}
     >
-      {!form.chosen && (
-        <ProductList products={step.products} onChange={onChange} />
-      )}
+      {!form.chosen && <ProductList products={products} onChange={onChange} />}
       {form.productId && (
         <AmountPad
           form={form}

@@ -55,14 +55,14 @@ export default function StepBody({ run }) {
   const { item, actions, failure, partCount } = run;
   const Step = item.computed ? ComputedStep : STEPS[item.step.type];
   const shown = { ...item, value: failure?.value ?? item.value };
+  const lastAnswer = run.lastAnswers[item.step.key];
   const step = (
     <Step
       key={REDRAWN.includes(item.step.type) ? undefined : item.id}
-      {...{ actions, failure, partCount }}
+      {...{ actions, failure, partCount, lastAnswer }}
       item={shown}
       draft={run.drafts[item.id]}
       error={run.doubt?.error}
-      lastAnswer={run.lastAnswers[item.step.key]}
     />
   );
   if (opensKeyboard(item)) return step;
@@ -75,7 +75,7 @@ export default function StepBody({ run }) {
         {step}
       </Scroller>
       {Step === MaterialsStep && (
-        <MaterialButtons item={shown} actions={actions} />
+        <MaterialButtons item={shown} {...{ lastAnswer, actions }} />
       )}
     </>
   );

@@ -20,10 +20,17 @@ export const formFor = (row, index = null) => ({
 export const formForProduct = (product) =>
   formFor({ ...product, productId: product.id });
 
-/** With a product list, the form begins by choosing from it. */
-export const newForm = (step) => ({
+/** The step's own products, then others that this worker has typed, which have no `id`. */
+export function productsToOffer({ products }, typedBefore) {
+  const listed = products.map(({ name }) => name.toLowerCase());
+  const isOther = ({ name }) => !listed.includes(name.toLowerCase());
+  return [...products, ...(typedBefore ?? []).filter(isOther)];
+}
+
+/** With products to offer, the form begins by choosing one. */
+export const newForm = (products) => ({
   ...formFor({}),
-  chosen: step.products.length === 0,
+  chosen: products.length === 0,
 });
 
 const FROM_THE_LABEL = ["registration", "rate"];

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
+import List from "../List";
 import CustomerRow from "./CustomerRow";
 
 export default function CustomerList({ search, onOpen }) {
@@ -8,13 +8,12 @@ export default function CustomerList({ search, onOpen }) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search.text]);
   return (
-    <FlashList
+    <List
       ref={list}
       data={search.customers}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <CustomerRow customer={item} onOpen={onOpen} />}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={search.showMore}
       onEndReachedThreshold={2}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}

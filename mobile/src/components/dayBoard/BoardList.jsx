@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { windowWords } from "@/utils/dates";
 import Button from "../Button";
 import EmptyState from "../EmptyState";
 import { CalendarDays, TriangleAlert } from "../icons";
 import JobStatus from "../JobStatus";
+import List from "../List";
 import Row from "../Row";
 import RowGroup from "../RowGroup";
 import BoardHeading from "./BoardHeading";
@@ -69,12 +69,11 @@ export default function BoardList({ board, onOpen, onMove, onReorder }) {
     ),
   };
   return (
-    <FlashList
+    <List
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={({ item }) => draw[item.type](item)}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
       ListFooterComponent={board.routes.length === 0 ? <NoJobs /> : null}
     />

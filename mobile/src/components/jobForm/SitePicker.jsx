@@ -7,14 +7,13 @@ import { ChevronDown, Plus } from "../icons";
 import Labelled from "../Labelled";
 import PickerBox from "../PickerBox";
 import Sheet from "../Sheet";
-import Text from "../Text";
 
 const optionsOf = (customers) =>
   customers.flatMap(({ name, sites }) =>
     sites.map(({ id, address }) => ({ value: id, label: address, hint: name })),
   );
 
-/** `search` is `{text, setText, customers, hasMore}`: the sites are too many to hold. */
+/** `search` is `{text, setText, customers, hasMore, showMore}`: the sites are too many to hold. */
 export default function SitePicker({
   site,
   customer,
@@ -64,9 +63,7 @@ export default function SitePicker({
           onChange={closeAnd(onChange)}
         />
         {search.hasMore && (
-          <Text tone="soft" className="text-center">
-            Search to see the others.
-          </Text>
+          <Button variant="quiet" title="Show more" onPress={search.showMore} />
         )}
         {options.length === 0 && (
           <EmptyState

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import { CONFLICTS, finishedAtOf, workerName } from "@rules";
 import { counted } from "@/utils/counted";
 import { timeOfDay, relativeDay } from "@/utils/dates";
 import EmptyState from "../EmptyState";
 import GroupHeading from "../GroupHeading";
+import List from "../List";
 import Row from "../Row";
 import RowGroup from "../RowGroup";
 import StatusPill from "../StatusPill";
@@ -111,12 +111,11 @@ export default function VisitList({
     </View>
   );
   return (
-    <FlashList
+    <List
       data={rows}
       keyExtractor={({ visit }) => visit.id}
       renderItem={renderRow}
       onEndReached={showMore}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 8 }}
       ListFooterComponent={foot}
     />

@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import GroupHeading from "../GroupHeading";
+import List from "../List";
 import Text from "../Text";
 import StopRow from "./StopRow";
 
@@ -20,11 +20,10 @@ export default function StopList({ header, stops, earlier, onOpen }) {
     </View>
   );
   return (
-    <FlashList
+    <List
       data={[...stops, ...earlier]}
       keyExtractor={({ job }) => job.id}
       renderItem={renderStop}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 8 }}
       ListHeaderComponent={<View className="gap-2 pb-3">{header}</View>}
     />

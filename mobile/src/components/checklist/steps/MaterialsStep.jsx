@@ -7,12 +7,18 @@ import StatusPill from "../../StatusPill";
 import Text from "../../Text";
 import DoseCard from "../DoseCard";
 import MaterialSheet from "../MaterialSheet";
-import { formFor } from "../materialForm";
+import { formFor, productsToOffer } from "../materialForm";
 import StepTitle from "../StepTitle";
 
 const NO_ADVICE = { suggestions: [], gaps: [], warning: null, rowsToCheck: [] };
 
-export default function MaterialsStep({ item, draft, failure, actions }) {
+export default function MaterialsStep({
+  item,
+  draft,
+  failure,
+  lastAnswer,
+  actions,
+}) {
   const rows = Array.isArray(item.value) ? item.value : [];
   const { suggestions, gaps, warning, rowsToCheck } = item.doses ?? NO_ADVICE;
   const editRows = (change) => actions.editList("materials", change);
@@ -83,6 +89,7 @@ export default function MaterialsStep({ item, draft, failure, actions }) {
       {draft && (
         <MaterialSheet
           step={item.step}
+          products={productsToOffer(item.step, lastAnswer)}
           form={draft}
           failure={failure}
           onChange={actions.editDraft}

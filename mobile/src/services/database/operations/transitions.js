@@ -13,6 +13,7 @@ import { record } from "../outbox.js";
 import { siteBasis, visitRecord } from "../queries/visits.js";
 import { getOrRefuse, parseOrRefuse, Refusal } from "../refusal.js";
 import { removeResults } from "./answers.js";
+import { keepLastAnswers } from "./lastAnswers.js";
 import {
   alreadyFinished,
   nextInstant,
@@ -98,14 +99,6 @@ export async function skipJob(tx, { reason, position, ...target }) {
     },
   );
 }
-
-const keepLastAnswers = (tx, { asked }) =>
-  tx.put(
-    "lastAnswers",
-    asked
-      .filter(({ step, value }) => step.type === "note" && value !== null)
-      .map(({ step, value }) => ({ id: step.key, value })),
-  );
 
 export async function completeJob(tx, { visitId, position }) {
   const known = await ownVisit(tx, visitId);

@@ -110,9 +110,11 @@ export async function visitDrafts(tx, { visitId }) {
   return Object.fromEntries(drafts.map(({ name, value }) => [name, value]));
 }
 
-/** The note that this user last completed a visit with, on this phone. */
-export const lastAnswer = async (tx, { key }) =>
-  (await tx.get("lastAnswers", key))?.value ?? null;
+export const lastAnswerId = ({ type, key }) => `${type}/${key}`;
+
+/** For a step, this user's last note or the products that they typed, on this phone. */
+export const lastAnswer = async (tx, step) =>
+  (await tx.get("lastAnswers", lastAnswerId(step)))?.value ?? null;
 
 export async function photoBytes(tx, { photoId }) {
   const [row] = await tx.sql("SELECT bytes FROM photoBytes WHERE id = ?", [

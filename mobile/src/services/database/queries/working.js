@@ -29,12 +29,14 @@ export async function interruptedVisitId(tx) {
   return draft?.visitId ?? null;
 }
 
-/** A visit with its drafts, and this worker's last answers to its notes. */
+/** A visit with its drafts, and this worker's last answers to its steps. */
 export async function visitToWork(tx, { visitId }) {
   const loaded = await loadVisit(tx, { visitId });
   const lastAnswers = {};
-  for (const { key, offerLast } of loaded.template.steps) {
-    if (offerLast) lastAnswers[key] = await lastAnswer(tx, { key });
+  for (const step of loaded.template.steps) {
+    if (step.offerLast || step.type === "materials") {
+      lastAnswers[step.key] = await lastAnswer(tx, step);
+    }
   }
   return { ...loaded, lastAnswers, drafts: await visitDrafts(tx, { visitId }) };
 }
