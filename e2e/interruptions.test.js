@@ -200,7 +200,13 @@ test("a failed write keeps the answer on screen, says so, and can be tried again
 
   await list.at("Notes");
   await setDiskFull(phone, true);
-  await list.write("Notes", "Pump is noisy");
+  // The draft's failure looks the same, and may come before Next's.
+  await Promise.all([
+    phone.page.waitForEvent("console", (message) =>
+      message.text().includes("answer.failed"),
+    ),
+    list.write("Notes", "Pump is noisy"),
+  ]);
   await phone.see("Not saved");
   await phone.field("Notes").fill("Pump is very noisy");
   await setDiskFull(phone, false);

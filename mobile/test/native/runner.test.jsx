@@ -181,9 +181,21 @@ test.each([
   ]);
 });
 
+const starter = (name) => starters.find(({ slug }) => slug === name).content;
+
+test("spa service opens on adding the spa where only a pool is on file", () => {
+  const pool = { id: randomUUID(), kind: "water", name: "Pool" };
+  const record = {
+    template: starter("pool-spa"),
+    basis: { parts: [pool], memory: [] },
+    date: "2027-03-10",
+  };
+  const { item } = createRun({ record, storage: {} }).getState();
+  expect(item.suggestedNames).toEqual(["Spa"]);
+});
+
 test("a part added as Spa is recorded as one and not asked, and Back corrects it", async () => {
-  const { content } = starters.find(({ slug }) => slug === "pool-weekly");
-  const run = createPracticeRun(content);
+  const run = createPracticeRun(starter("pool-weekly"));
   const { actions } = run.getState();
   const shown = () => run.getState().item;
   const valueOf = (title) =>

@@ -13,6 +13,10 @@ const isAnsweredByName = (item) =>
 
 const isToShow = (item) => isAsked(item) && !isAnsweredByName(item);
 
+// Parts that are asked for again count as done, though none has been added.
+const isOpen = ({ done, parts }) =>
+  !done || parts?.every(({ added }) => !added);
+
 /** The item at a place, unless the place is the summary or is now hidden. */
 export const itemAt = ({ items }, place) =>
   items.find(({ id, state }) => id === place && state !== "hidden") ?? null;
@@ -20,7 +24,7 @@ export const itemAt = ({ items }, place) =>
 /** Where to begin: the remembered place if it is still there, else the first open step. */
 export function startingPlace(evaluation, place) {
   if (place === SUMMARY || itemAt(evaluation, place)) return place;
-  return evaluation.asked.find((item) => !item.done)?.id ?? SUMMARY;
+  return evaluation.asked.find(isOpen)?.id ?? SUMMARY;
 }
 
 /** After a detour, only steps that have become necessary come before `returnTo`. */
