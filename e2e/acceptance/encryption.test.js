@@ -23,7 +23,9 @@ function samplesOf(bytes) {
   for (let at = 50 * SAMPLE; at + SAMPLE <= bytes.length; at += SAMPLE) {
     runs.push(bytes.subarray(at, at + SAMPLE));
   }
-  return runs.sort((a, b) => new Set(b).size - new Set(a).size).slice(0, 5);
+  runs.sort((a, b) => new Set(b).size - new Set(a).size);
+  assert.ok(new Set(runs[4]).size > SAMPLE / 2, "The photo is blank");
+  return runs.slice(0, 5);
 }
 
 const spellingsOf = (text) =>
