@@ -21,6 +21,9 @@ const config = {
     ),
 };
 
+// Sliding in, a toast would cross the header and could take a tap meant for Back.
+const IN_PLACE = { type: "timing", duration: 0 };
+
 /** Shows toasts under the header, clear of its buttons and of the pills at the bottom. */
 export default function Toasts() {
   const insets = useSafeAreaInsets();
@@ -28,6 +31,7 @@ export default function Toasts() {
     <Toast
       config={config}
       type="notice"
+      animationConfig={IN_PLACE}
       topOffset={insets.top + sizes.main + 8}
     />
   );
