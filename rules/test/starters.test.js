@@ -61,6 +61,15 @@ test("the weekly visit offers the usual values as picks, and the regulated log n
   );
 });
 
+test("the answer to Pool or spa? sets the ranges, whatever the part's name", () => {
+  const visit = visitWith("pool-weekly").addParts("water", "spa");
+  visit.answer({ "spa: Pool or spa?": "Spa" });
+  assert.deepEqual(visit.item("spa: Calcium").range, { min: 150, max: 250 });
+
+  visit.answer({ "spa: Pool or spa?": "Pool" });
+  assert.deepEqual(visit.item("spa: Calcium").range, { min: 200, max: 400 });
+});
+
 test("a salt pool with a spa is asked its facts and monthly tests on the first visit only", () => {
   const first = visitWith("pool-weekly").addParts("water", "Pool", "Spa");
   for (const part of ["Pool", "Spa"]) {

@@ -8,8 +8,10 @@ const indexOf = ({ items }, place) =>
 
 const isAsked = (item) => item.state === "asked";
 
-const isAnsweredByName = (item) =>
-  optionInName(item) && item.value?.includes(optionInName(item));
+function isAnsweredByName(item) {
+  const option = optionInName(item);
+  return option && item.value?.includes(option);
+}
 
 const isToShow = (item) => isAsked(item) && !isAnsweredByName(item);
 

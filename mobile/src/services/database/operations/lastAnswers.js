@@ -8,9 +8,10 @@ function withTypedProducts(earlier, rows) {
   const typed = rows
     .filter(({ productId }) => !productId)
     .map(({ amount, ...product }) => product);
-  const nameOf = ({ name }) => name.toLowerCase();
-  return [...typed, ...earlier]
-    .filter((each, at, all) => all.map(nameOf).indexOf(nameOf(each)) === at)
+  const products = [...typed, ...earlier];
+  const names = products.map(({ name }) => name.toLowerCase());
+  return products
+    .filter((_, at) => names.indexOf(names[at]) === at)
     .slice(0, PRODUCTS_KEPT);
 }
 
