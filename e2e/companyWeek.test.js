@@ -45,7 +45,8 @@ async function dragOnto(phone, name, other) {
   const to = await middleOf(other);
   await middleOf(name);
   await phone.page.mouse.down();
-  await phone.page.mouse.move(...to, { steps: 8 });
+  // In one jump, as a flick arrives on a busy phone.
+  await phone.page.mouse.move(...to);
   await phone.page.mouse.up();
 }
 

@@ -17,8 +17,10 @@ function Grip({ id, label, controls }) {
       Gesture.Pan()
         .runOnJS(true)
         .minDistance(0)
+        .onTouchesDown(({ allTouches }) => controls.touchDown(allTouches[0]))
         .onStart(() => controls.pickUp(id))
         .onUpdate(({ translationY }) => controls.pull(translationY))
+        .onTouchesUp(({ changedTouches }) => controls.touchUp(changedTouches))
         .onEnd((event, dropped) => controls.release(dropped)),
     [id, controls],
   );

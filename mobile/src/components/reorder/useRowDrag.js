@@ -18,6 +18,7 @@ function scrollSpeed({ screenTop, pull }, pitch, viewHeight) {
 
 function createControls({ latest, view, lift, setDrag }) {
   let held = null;
+  let finger = null;
   const indexOf = (id) => latest.current.items.findIndex((it) => it.id === id);
 
   function scrollBy(distance, animated) {
@@ -57,6 +58,14 @@ function createControls({ latest, view, lift, setDrag }) {
   }
 
   return {
+    touchDown(touch) {
+      finger = touch;
+    },
+    /** A browser's pan leaves out each move that crosses the grip's edge, so a flick would fall short. */
+    touchUp(touches) {
+      const lifted = touches.find(({ id }) => id === finger?.id);
+      if (held && lifted) held.pull = lifted.absoluteY - finger.absoluteY;
+    },
     pickUp(id) {
       const startTop = indexOf(id) * latest.current.pitch;
       const screenTop = view.listTop + startTop - view.offset;
