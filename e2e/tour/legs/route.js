@@ -68,6 +68,7 @@ async function trouble({ app, phone, stop, peek, back }, { owner, worker }) {
   await back();
   await stop("Next job, lapsed", "Sign in again");
   await phone.see(/^\d conflicts? to read$/);
+  await stop("Sign out, lapsed", "server may lack", "Settings", "Sign out");
   await stop("Sign in again", "Continue with Google", "Sign in again");
 }
 

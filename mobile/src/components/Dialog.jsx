@@ -14,6 +14,7 @@ export default function Dialog({
   busy = false,
   onConfirm,
   onCancel,
+  saferButton,
   children,
 }) {
   if (!visible) return null;
@@ -36,6 +37,7 @@ export default function Dialog({
           {children}
         </ScrollView>
         <View className="gap-2 px-5 pb-5">
+          {saferButton}
           <Button
             tall
             title={confirmTitle}

@@ -15,13 +15,13 @@ import {
 } from "@/stores/account";
 import { setSunMode, usePreferences } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
-import { useSync, useSyncState } from "@/stores/sync";
+import { syncNow, useSync, useSyncState } from "@/stores/sync";
 import { useUnsavedDrafts } from "@/stores/templateEditor";
 import { ROLE_NAMES } from "@/utils/accountWords";
 
 /** A tab for members, and a screen behind Join for someone with no company. */
 export default function SettingsScreen({ navigation }) {
-  const { user, workspace, membership } = useSession();
+  const { user, workspace, membership, lapsed } = useSession();
   const sunMode = usePreferences((state) => state.sunMode);
   const pending = useSync((state) => state.pending);
   const drafts = useUnsavedDrafts().data?.length ?? 0;
@@ -58,6 +58,9 @@ export default function SettingsScreen({ navigation }) {
         <SignOutRow
           pending={pending}
           drafts={drafts}
+          lapsed={lapsed}
+          onAsk={syncNow}
+          onSignIn={() => navigation.navigate("SignInAgain")}
           onSignOut={signOutAndWipe}
         />
       </RowGroup>
