@@ -62,6 +62,8 @@ const tables = (db) => [
     .$call(withColumns("text", ["windowStart", "windowEnd", ...TRANSITIONS]))
     .$call(withColumns("text", ["updatedAt", "changedBy"], required))
     .addColumn("deletedAt", "text")
+    // Nobody deleted the job itself, so it may come back.
+    .addColumn("deletedWithSite", "integer", (c) => c.notNull().defaultTo(0))
     // The last version made by someone other than changedBy.
     .addColumn("othersVersion", "integer", required)
     // The version at which the current run began.

@@ -9,7 +9,7 @@ export const WORK_TABLES = {
   siteFacts: { json: ["entry"] },
   siteMemories: { json: ["entries", "recentVisits"] },
   templateVersions: { json: ["content"], booleans: ["archived"] },
-  jobs: {},
+  jobs: { booleans: ["deletedWithSite"] },
   jobHolders: {},
   visits: {
     json: [

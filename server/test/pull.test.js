@@ -173,6 +173,7 @@ describe("pull", () => {
     const { owner } = company;
     const unused = await addSite(owner);
     const job = await scheduleJob(company);
+    await pushAll(company.worker, [start(job)]);
     const { cursor } = await pull(owner);
     await pushAll(
       owner,

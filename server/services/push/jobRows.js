@@ -9,7 +9,13 @@ import { rowsWhere } from "../../queries/workRows.js";
 import { followOfficeChange } from "./visits.js";
 import { WorkingSet } from "./workingSet.js";
 
-const SCOPE_FIELDS = ["assigneeId", "date", "siteId", "templateVersionId"];
+const SCOPE_FIELDS = [
+  "assigneeId",
+  "date",
+  "siteId",
+  "templateVersionId",
+  "deletedWithSite",
+];
 const ROUTE_FIELDS = [...OFFICE_JOB_FIELDS, "run", "deletedAt"];
 
 const differs = (before, after, fields) =>
@@ -18,8 +24,23 @@ const differs = (before, after, fields) =>
 export const lastVersionByOthers = (job, userId) =>
   job.changedBy === userId ? job.othersVersion : job.version;
 
-export function saveJob(push, before, after) {
+/**
+ * A job is deleted for as long as it is scheduled at a deleted site. It comes
+ * back with a start or another site, so the order of arrival does not matter.
+ */
+async function followingSite({ rows }, job) {
+  if (job.deletedAt && !job.deletedWithSite) return job;
+  const site =
+    job.status === "scheduled" ? await rows.find("sites", job.siteId) : null;
+  const deletedAt = site?.deletedAt ?? null;
+  return { ...job, deletedAt, deletedWithSite: deletedAt !== null };
+}
+
+export async function saveJob(push, before, changed) {
   const { rows, sender, now } = push;
+  const after = differs(before, changed, ["siteId", "status"])
+    ? await followingSite(push, changed)
+    : changed;
   if (before && !differs(before, after, Object.keys(after))) return before;
 
   const version = (before?.version ?? 0) + 1;
@@ -62,9 +83,16 @@ async function withRunForAssignee({ rows }, job) {
 export async function saveOfficeChange(push, before, after) {
   const isReassigned = before && before.assigneeId !== after.assigneeId;
   const next = isReassigned ? await withRunForAssignee(push, after) : after;
-  const job = saveJob(push, before, next);
+  const job = await saveJob(push, before, next);
   if (before) await followOfficeChange(push, before, job);
   return job;
+}
+
+/** For a deleted site, whose deleter may not have held all of its jobs. */
+export async function deleteScheduledJobs(push, siteId) {
+  for (const job of await push.rows.children("jobs", siteId)) {
+    await saveJob(push, job, await followingSite(push, job));
+  }
 }
 
 /** For someone who joins a company again. */
@@ -86,6 +114,6 @@ export async function renewSpentRuns(trx, { workspaceId, userId, rev, now }) {
     open.map(({ id }) => id),
   );
   for (const job of open)
-    saveJob(push, job, await withRunForAssignee(push, job));
+    await saveJob(push, job, await withRunForAssignee(push, job));
   await rows.save();
 }

@@ -120,7 +120,7 @@ async function applyTransition(push, job, payload) {
   const conflict = await recordTransition(push, job, visit, change);
   if (!push.sender.removed) {
     const current = await push.rows.find("jobs", job.id);
-    saveJob(push, current, applyJobChange(current, change));
+    await saveJob(push, current, applyJobChange(current, change));
   }
   return conflict;
 }
@@ -133,8 +133,9 @@ export async function applyJob(push, { entityId, op, payload: sent }) {
   }
   if (sent.run > stored?.run) throw new Waiting("run");
   if (op === "delete") {
-    if (stored && !stored.deletedAt) {
-      await saveOfficeChange(push, stored, { ...stored, deletedAt: now });
+    if (stored && (!stored.deletedAt || stored.deletedWithSite)) {
+      const deleted = { ...stored, deletedAt: now, deletedWithSite: false };
+      await saveOfficeChange(push, stored, deleted);
     }
     return;
   }

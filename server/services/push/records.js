@@ -7,6 +7,7 @@ import {
 } from "../../../rules/index.js";
 import { hasHeldSite } from "../../queries/holders.js";
 import { findPin } from "../geocoding/index.js";
+import { deleteScheduledJobs } from "./jobRows.js";
 import {
   invalid,
   parseOrReject,
@@ -32,12 +33,17 @@ async function softDelete(push, table, id) {
   }
 }
 
+async function deleteSite(push, id) {
+  await softDelete(push, "sites", id);
+  await deleteScheduledJobs(push, id);
+}
+
 export async function applyCustomer(push, item) {
   const { rows, now } = push;
   if (item.op === "delete") {
     await softDelete(push, "customers", item.entityId);
     for (const site of await rows.children("sites", item.entityId)) {
-      await softDelete(push, "sites", site.id);
+      await deleteSite(push, site.id);
     }
     return;
   }
@@ -47,7 +53,7 @@ export async function applyCustomer(push, item) {
 
 export async function applySite(push, item) {
   const { rows, now } = push;
-  if (item.op === "delete") return softDelete(push, "sites", item.entityId);
+  if (item.op === "delete") return deleteSite(push, item.entityId);
 
   const site = await mergedRow(push, "sites", siteSchema, item);
   if ((site.lat == null) !== (site.lng == null)) {
@@ -64,6 +70,7 @@ export async function applySite(push, item) {
   // Whichever arrives first, a deleted customer is left with no sites.
   const deletedAt = site.deletedAt ?? customer.deletedAt ?? null;
   rows.put("sites", { ...site, ...pin, deletedAt, updatedAt: now });
+  if (deletedAt) await deleteScheduledJobs(push, site.id);
   // Workers with a job at the site have not been sent its new customer.
   if (stored && stored.customerId !== customer.id) {
     rows.resend("customers", customer);

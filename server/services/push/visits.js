@@ -27,7 +27,7 @@ export async function conflictsOf({ rows, sender }, job, visit) {
   return thatHold({
     member_removed: sender.removed,
     reopened: visit.run < job.run,
-    job_deleted: job.deletedAt,
+    job_deleted: job.deletedAt && !job.deletedWithSite,
     reassigned: held && job.assigneeId !== sender.userId,
     site_changed: visit.siteId !== job.siteId,
   });

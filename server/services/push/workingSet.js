@@ -7,6 +7,7 @@ const PARENT_COLUMN = {
   siteParts: "siteId",
   siteFacts: "siteId",
   templateVersions: "templateId",
+  jobs: "siteId",
   jobHolders: "jobId",
   visits: "jobId",
   results: "visitId",

@@ -118,6 +118,12 @@ export async function reopenJob(tx, { id }) {
   requireOffice(tx);
   const job = await getOrRefuse(tx, "jobs", id);
   if (!isFinished(job)) return;
+  if (await tx.first("sites", "WHERE id = ? AND hidden", [job.siteId])) {
+    throw new Refusal(
+      "invalid",
+      "This job's site has been deleted, so it can't go back on a route.",
+    );
+  }
   const payload = { status: "scheduled", run: job.run };
   await record(tx, { entity: "job", entityId: id, payload });
 }

@@ -177,6 +177,11 @@ const lacksOneRecord = (server) => (job) =>
     isFinished(job) ? [[job.run, job.status]] : [],
   );
 
+const isDueAtDeletedSite = (server) => (job) =>
+  job.status === "scheduled" &&
+  !job.deletedAt &&
+  !server.sites.some(({ id, deletedAt }) => id === job.siteId && !deletedAt);
+
 export async function checkServer(world) {
   const server = await readServer(world);
   const isShown = judges(world, server);
@@ -191,6 +196,7 @@ export async function checkServer(world) {
     ...lost.map(describe("Lost")),
     ...doubles(world, server).map(describe("Doubled")),
     ...server.jobs.filter(lacksOneRecord(server)).map(describe("No record")),
+    ...server.jobs.filter(isDueAtDeletedSite(server)).map(describe("No site")),
   ];
   return { lost, problems, jobs: server.jobs };
 }
