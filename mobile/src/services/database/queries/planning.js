@@ -1,7 +1,8 @@
 import {
-  copyId,
+  copiesOf,
   dayAfter,
   planCopies,
+  PURGED_NAME,
   starters,
 } from "../../../../../rules/index.js";
 import { LIST } from "../tables.js";
@@ -134,10 +135,10 @@ const idsFrom = async (tx, statement, params) =>
 /** `{copies, leftOut}` for copying the jobs dated `from` to `to` forward by `days`. */
 export async function copyPlan(tx, { from, to, days }) {
   const jobs = await jobsBetween(tx, from, to);
-  const ids = jobs.map((job) => copyId(job, days));
+  const wanted = copiesOf(jobs, days);
+  const ids = wanted.map(({ id }) => id);
   return planCopies({
-    jobs,
-    days,
+    wanted,
     today: tx.today(),
     standing: await jobsBetween(tx, dayAfter(from, days), dayAfter(to, days)),
     // A deleted copy leaves the phone, but what was sent about it stays a while.
