@@ -4,6 +4,7 @@ import { takeBackup } from "../../../server/test/support/backup.js";
 import { ok } from "../../../server/test/support/server.js";
 import { addSite, pull } from "../../../server/test/support/work.js";
 import * as data from "../../src/services/database/index.js";
+import { dayBoard } from "../../src/services/database/queries/planning.js";
 import {
   assertBadge,
   begin,
@@ -204,4 +205,33 @@ test("a visit to a job that the backup lacks keeps its site, but not its memory"
   await phone.sync();
   assert.equal((await phone.read(data.loadVisit, visit)).site.id, first.siteId);
   assert.deepEqual(await rowsOf(phone, "siteMemories"), []);
+});
+
+test("stops moved to someone whom the backup lacks stay on the board", async (t) => {
+  const { crew, job, phone } = await workerWithJob(t);
+  const done = await crew.schedule();
+  const desk = await crew.phoneOf(crew.owner);
+  const { restore } = await takeBackup(crew.server.db);
+  const nico = await crew.hire("Nico New");
+  for (const { id } of [job, done]) {
+    await change(desk, data.saveJob, { id, assigneeId: nico.user.id });
+  }
+  await restore();
+  await phone.sync();
+  await change(phone, data.skipJob, { jobId: done.id, reason: "Gate locked" });
+  await desk.sync();
+
+  const idsOf = (stops) => stops.map((stop) => stop.job.id);
+  const board = await desk.read(dayBoard, { date: job.date, today: job.date });
+  assert.deepEqual(idsOf(board.needWorker), [job.id]);
+  assert.deepEqual(idsOf(board.routes[0].stops), [done.id]);
+  assert.equal(board.routes[0].member.displayName, "Former member");
+  assertBadge(desk, 2, 2);
+
+  const assigneeId = crew.dispatcher.user.id;
+  await change(desk, data.saveJob, { id: job.id, assigneeId });
+  await desk.retry();
+  assertBadge(desk, 1, 1);
+  const { jobs } = await pull(crew.owner);
+  assert.equal(jobs.find(({ id }) => id === job.id).assigneeId, assigneeId);
 });

@@ -12,7 +12,7 @@ import Overview from "@/components/syncStatus/Overview";
 import UnsentCard from "@/components/syncStatus/UnsentCard";
 import Unreadable from "@/components/Unreadable";
 import useAttempt from "@/components/useAttempt";
-import { useSession } from "@/stores/session";
+import { useIsOffice, useSession } from "@/stores/session";
 import {
   discardRefusedItem,
   dismissSyncNotice,
@@ -52,6 +52,7 @@ const hasFailed = ({ items }) => items.some(({ failed }) => failed);
 export default function SyncStatusScreen({ navigation }) {
   const sync = useSync();
   const lapsed = useSession((session) => session.lapsed);
+  const isOffice = useIsOffice();
   const { data: groups = [], error } = useUnsentWork();
   const retry = useAttempt();
   const [toDiscard, setToDiscard] = useState(null);
@@ -94,7 +95,11 @@ export default function SyncStatusScreen({ navigation }) {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View className="pb-2">
-            <UnsentCard group={item} onDiscard={setToDiscard} />
+            <UnsentCard
+              group={item}
+              isOffice={isOffice}
+              onDiscard={setToDiscard}
+            />
           </View>
         )}
         contentContainerStyle={{ padding: 16 }}
@@ -103,7 +108,11 @@ export default function SyncStatusScreen({ navigation }) {
       {toDiscard && (
         <AttemptDialog
           title="Discard this for good?"
-          message="The office will never get it. If it matters, pass it on another way first."
+          message={
+            isOffice
+              ? "It will never be sent, and this phone goes back to what the server has."
+              : "The office will never get it. If it matters, pass it on another way first."
+          }
           confirmTitle="Discard"
           cancelTitle="Keep it"
           onConfirm={() =>

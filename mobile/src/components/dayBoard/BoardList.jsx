@@ -8,7 +8,7 @@ import List from "../List";
 import Row from "../Row";
 import RowGroup from "../RowGroup";
 import BoardHeading from "./BoardHeading";
-import { boardRows } from "./boardRows";
+import { boardRows, stopsOn } from "./boardRows";
 
 function Stop({ stop, number, origin, onPress }) {
   const { job, site, customer, templateName } = stop;
@@ -47,6 +47,8 @@ export default function BoardList({ board, onOpen, onMove, onReorder }) {
   const [unfolded, setUnfolded] = useState([]);
   const rows = useMemo(() => boardRows(board, unfolded), [board, unfolded]);
   if (rows.length === 0) return <NoJobs />;
+  const hasJobs =
+    board.routes.length > 0 || stopsOn(board.date, board.needWorker).length > 0;
   const draw = {
     heading: ({ title, detail, jobIds, reorders }) => (
       <BoardHeading
@@ -75,7 +77,7 @@ export default function BoardList({ board, onOpen, onMove, onReorder }) {
       getItemType={({ type }) => type}
       renderItem={({ item }) => draw[item.type](item)}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
-      ListFooterComponent={board.routes.length === 0 ? <NoJobs /> : null}
+      ListFooterComponent={hasJobs ? null : <NoJobs />}
     />
   );
 }

@@ -32,7 +32,10 @@ function routeRows({ member, stops }) {
   return [heading, ...rows];
 }
 
-function strayRows({ key, stops, unfolded, nameOf }) {
+export const stopsOn = (date, stops) =>
+  stops.filter(({ job }) => job.date === date);
+
+function strayRows({ key, stops, date, unfolded, nameOf }) {
   if (stops.length === 0) return [];
   const { title, advice } = STRAYS[key];
   const isFolded =
@@ -44,18 +47,21 @@ function strayRows({ key, stops, unfolded, nameOf }) {
     stop,
     origin: `${relativeDay(stop.job.date)}, ${nameOf(stop.job.assigneeId)}`,
   }));
+  const due = stopsOn(date, stops).length;
+  const note = due > 0 ? `${counted(due, "stop")} on this day` : advice;
   const more = { type: "more", key: `${key}/more`, group: key, title, detail };
   return [
-    { type: "heading", key, title, detail: advice, jobIds: openIds(stops) },
+    { type: "heading", key, title, detail: note, jobIds: openIds(stops) },
     ...(isFolded ? [more] : rows),
   ];
 }
 
 /** The board as one flat list. `unfolded` names the groups that show every stop. */
-export function boardRows({ members, needWorker, earlier, routes }, unfolded) {
+export function boardRows(board, unfolded) {
+  const { date, members, needWorker, earlier, routes } = board;
   const names = new Map(members.map((each) => [each.userId, each.displayName]));
   const strays = (key, stops) =>
-    strayRows({ key, stops, unfolded, nameOf: (id) => names.get(id) });
+    strayRows({ key, stops, date, unfolded, nameOf: (id) => names.get(id) });
   return [
     ...strays("needWorker", needWorker),
     ...strays("earlier", earlier),

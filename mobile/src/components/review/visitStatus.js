@@ -13,5 +13,8 @@ export const visitStatus = ({ status }) => PILLS[status];
 export function standingOf(visit, job) {
   if (visit.run < job.run) return "From before the job was reopened";
   if (isJobRecord(visit, job)) return "The job's record";
-  return isFinished(job) ? "Kept beside the job's record" : "Not finished yet";
+  if (isFinished(job)) return "Kept beside the job's record";
+  return isFinished(visit)
+    ? "Kept as evidence. The job is still open"
+    : "Not finished yet";
 }

@@ -2,10 +2,10 @@ import { View } from "react-native";
 import Button from "../Button";
 import { Trash } from "../icons";
 import Text from "../Text";
-import { refusalWords } from "./problemWords";
+import { refusalAdvice, refusalWords } from "./problemWords";
 import { contentOf, kindOf } from "./queueWords";
 
-export default function RefusedItem({ item, onDiscard }) {
+export default function RefusedItem({ item, isOffice, onDiscard }) {
   const title = [kindOf(item), item.step?.label].filter(Boolean).join(": ");
   const content = contentOf(item);
   const { cause, detail } = refusalWords(item);
@@ -19,7 +19,7 @@ export default function RefusedItem({ item, onDiscard }) {
       ) : null}
       <Text tone="red">Not accepted. {cause}</Text>
       <Text variant="small" tone="soft">
-        Tell the office, and tap Retry once it is put right.
+        {refusalAdvice(item, isOffice)}
         {detail && `\nFor whoever runs your server: ${detail}`}
       </Text>
       <Button

@@ -26,7 +26,7 @@ function Waiting({ items }) {
 }
 
 /** All that is unsent of one job or record. */
-export default function UnsentCard({ group, onDiscard }) {
+export default function UnsentCard({ group, isOffice, onDiscard }) {
   const { stop, items } = group;
   const refused = items.filter(({ state }) => state === "rejected");
   const waiting = items.filter(({ state }) => state !== "rejected");
@@ -50,6 +50,7 @@ export default function UnsentCard({ group, onDiscard }) {
         <RefusedItem
           key={item.id}
           item={item}
+          isOffice={isOffice}
           onDiscard={() => onDiscard(item)}
         />
       ))}

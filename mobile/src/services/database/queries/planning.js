@@ -83,12 +83,29 @@ export async function jobChoices(tx, { jobId, siteId: chosenSiteId }) {
   };
 }
 
+// It hops along the index from one assignee to the next, where DISTINCT reads every job.
+const UNKNOWN_ASSIGNEES = `
+  WITH RECURSIVE assignees (userId) AS (
+    SELECT min(assigneeId) FROM jobs
+    UNION SELECT (SELECT min(assigneeId) FROM jobs WHERE assigneeId > userId)
+    FROM assignees)
+  SELECT userId FROM assignees WHERE userId NOT NULL
+  EXCEPT SELECT userId FROM memberships`;
+
+/** After a restore, jobs may name someone who joined later than the backup. */
+const forgottenMembers = async (tx) =>
+  (await tx.sql(UNKNOWN_ASSIGNEES)).map(({ userId }) => ({
+    userId,
+    displayName: PURGED_NAME,
+    active: false,
+  }));
+
 /**
  * A day's `routes`, each `{member, stops}`. From today on it also holds what would
  * otherwise be forgotten: stops left from `earlier` days, and those that `needWorker`.
  */
 export async function dayBoard(tx, { date, today }) {
-  const members = await listMembers(tx);
+  const members = [...(await listMembers(tx)), ...(await forgottenMembers(tx))];
   const removedIds = members
     .filter((each) => !each.active)
     .map((each) => each.userId);
@@ -110,6 +127,7 @@ export async function dayBoard(tx, { date, today }) {
       routes.get(stop.job.assigneeId)?.stops.push(stop);
   }
   return {
+    date,
     members,
     needWorker,
     earlier,
