@@ -33,7 +33,7 @@ export default function ReorderList({
   const scrollRef = useRef(null);
   const [listTop, setListTop] = useState(0);
   const [topRow, setTopRow] = useState(0);
-  const { drag, lift, controls, scrollProps } = useRowDrag({
+  const { drag, glides, lift, controls, scrollProps } = useRowDrag({
     items,
     pitch,
     listTop,
@@ -74,7 +74,7 @@ export default function ReorderList({
           return (
             <ReorderRow
               key={item.id}
-              {...{ height, held, lift, controls }}
+              {...{ height, held, glides, lift, controls }}
               id={item.id}
               label={labelOf(item)}
               top={slots.get(item.id) * pitch}

@@ -45,6 +45,7 @@ export default function ReorderRow({
   top,
   height,
   held,
+  glides,
   lift,
   fixed,
   isFirst,
@@ -52,9 +53,12 @@ export default function ReorderRow({
   controls,
   children,
 }) {
-  const place = useAnimatedStyle(() => ({
-    transform: [{ translateY: held ? lift.get() : withTiming(top, glide) }],
-  }));
+  const place = useAnimatedStyle(() => {
+    if (held) return { transform: [{ translateY: lift.get() }] };
+    return {
+      transform: [{ translateY: glides ? withTiming(top, glide) : top }],
+    };
+  });
   const frame = { position: "absolute", left: 0, right: 0, height };
   return (
     <Animated.View

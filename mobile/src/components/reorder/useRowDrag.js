@@ -16,22 +16,22 @@ function scrollSpeed({ screenTop, pull }, pitch, viewHeight) {
   return clamp((below - above) / 4, -FASTEST_SCROLL, FASTEST_SCROLL);
 }
 
-function createControls({ latest, view, lift, setDrag }) {
+function createControls({ latest, view, lift, setDrag, setGlides }) {
   let held = null;
   let finger = null;
   const indexOf = (id) => latest.current.items.findIndex((it) => it.id === id);
 
-  function scrollBy(distance, animated) {
+  function scrollBy(distance) {
     const furthest = Math.max(0, view.contentHeight - view.height);
     const y = clamp(view.offset + distance, 0, furthest);
-    latest.current.scrollRef.current?.scrollTo({ y, animated });
-    return y;
+    latest.current.scrollRef.current?.scrollTo({ y, animated: false });
+    view.offset = y;
   }
 
   function follow() {
     const { items, pitch } = latest.current;
     const speed = scrollSpeed(held, pitch, view.height);
-    if (speed !== 0) view.offset = scrollBy(speed, false);
+    if (speed !== 0) scrollBy(speed);
     const travelled = held.pull + view.offset - held.startOffset;
     const top = clamp(held.startTop + travelled, 0, (items.length - 1) * pitch);
     lift.set(top);
@@ -70,6 +70,7 @@ function createControls({ latest, view, lift, setDrag }) {
       const startTop = indexOf(id) * latest.current.pitch;
       const screenTop = view.listTop + startTop - view.offset;
       held = { id, startTop, screenTop, startOffset: view.offset, pull: 0 };
+      setGlides(true);
       followEachFrame();
     },
     pull(distance) {
@@ -85,9 +86,13 @@ function createControls({ latest, view, lift, setDrag }) {
       if (dropped) move(id, to);
       else setDrag(null);
     },
-    /** The list scrolls along, so that the button stays under the thumb. */
+    /**
+     * The list scrolls along, so that the button stays under the thumb. Nothing
+     * glides, as the next tap would land part-way.
+     */
     nudge(id, places) {
-      scrollBy(places * latest.current.pitch, true);
+      setGlides(false);
+      scrollBy(places * latest.current.pitch);
       move(id, indexOf(id) + places);
     },
   };
@@ -96,6 +101,7 @@ function createControls({ latest, view, lift, setDrag }) {
 /** `drag` is {id, to, held} while a row is on the move, and `lift` is the held row's top. */
 export default function useRowDrag({ listTop, ...list }) {
   const [drag, setDrag] = useState(null);
+  const [glides, setGlides] = useState(false);
   const lift = useSharedValue(0);
   const latest = useRef(list);
   const view = useRef({ offset: 0, height: 0, contentHeight: 0 }).current;
@@ -104,7 +110,7 @@ export default function useRowDrag({ listTop, ...list }) {
     view.listTop = listTop;
   });
   const controls = useMemo(
-    () => createControls({ latest, view, lift, setDrag }),
+    () => createControls({ latest, view, lift, setDrag, setGlides }),
     [view, lift],
   );
   useEffect(() => () => controls.release(false), [controls]);
@@ -122,5 +128,5 @@ export default function useRowDrag({ listTop, ...list }) {
       view.contentHeight = height;
     },
   };
-  return { drag, lift, controls, scrollProps };
+  return { drag, glides, lift, controls, scrollProps };
 }
