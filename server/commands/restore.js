@@ -1,10 +1,15 @@
 import { mkdirSync, statSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { connectDatabase, openDatabase } from "../database/open.js";
-import { copySqlite, sealSqlite } from "../database/sqliteFiles.js";
+import {
+  copySqlite,
+  isSqliteOpen,
+  sealSqlite,
+} from "../database/sqliteFiles.js";
 import { StartupError } from "../errors.js";
 import { kindOf } from "../queries/installation.js";
 import { emptyWriteAheadLog } from "../queries/purge.js";
+import { hasOtherConnections } from "../queries/restore.js";
 import { describeTables, replaceTables, schemaOf } from "../queries/tables.js";
 import {
   listEveryMember,
@@ -15,7 +20,13 @@ import {
 import { readStorageSettings } from "../settings.js";
 import { reportRestore } from "./restoreReport.js";
 import { scratchFile } from "./scratchFile.js";
-import { cannot, openAnyStorage, placeOf, withDatabase } from "./storage.js";
+import {
+  cannot,
+  databaseFile,
+  openAnyStorage,
+  placeOf,
+  withDatabase,
+} from "./storage.js";
 
 const WRONG_KIND = {
   demo: "This is a backup of the demo, where anyone could be anyone. It can replace only a demo's database.",
@@ -39,6 +50,19 @@ async function openCopy(backup, settings) {
   const schema = await withDatabase(connectDatabase({ file }), schemaOf);
   if (schema.length === 0) throw new Error("It is not a field-service backup.");
   return openDatabase({ file });
+}
+
+/** A running server would go on acknowledging work that the restore then erases. */
+async function requireStopped(settings) {
+  const { databaseUrl: url } = settings;
+  const isInUse = url
+    ? await withDatabase(connectDatabase({ url }), hasOtherConnections)
+    : isSqliteOpen(databaseFile(settings));
+  if (isInUse) {
+    throw new StartupError(
+      `The database ${placeOf(settings)} is in use. Stop every server process, and anything else that has it open, then restore.`,
+    );
+  }
 }
 
 /** Refuses before anything changes. Gives the accounts that will be replaced. */
@@ -88,6 +112,9 @@ function suggestEmptyDatabase({ message }) {
 
 export async function restore(backup, options) {
   const settings = readStorageSettings(process.env);
+  await requireStopped(settings).catch(
+    cannot(`open the database ${placeOf(settings)}`),
+  );
   const outcome = await withDatabase(
     openCopy(backup, settings).catch(cannot(`restore from ${backup}`)),
     (copy) =>

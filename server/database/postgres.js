@@ -4,6 +4,9 @@ import pg from "pg";
 export function postgresDialect(url, onError) {
   const pool = new pg.Pool({
     connectionString: url,
+    // By a named connection that stays, a restore can tell that an idle server is running.
+    application_name: "field-service",
+    min: 1,
     connectionTimeoutMillis: 10_000,
     // A machine that vanishes closes no connection, and would keep a
     // workspace locked for the other processes.

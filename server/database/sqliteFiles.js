@@ -22,3 +22,15 @@ export const sealSqlite = (file) =>
     const verdict = database.pragma("quick_check", { simple: true });
     if (verdict !== "ok") throw new Error(`The data is damaged (${verdict})`);
   });
+
+/** In WAL mode even an idle connection holds a shared lock, which ends with its process. */
+export function isSqliteOpen(file) {
+  try {
+    withFile(file, { timeout: 0 }, (database) =>
+      database.exec("pragma locking_mode = exclusive; begin exclusive"),
+    );
+    return false;
+  } catch (error) {
+    return error.code === "SQLITE_BUSY";
+  }
+}

@@ -88,8 +88,8 @@ describe("backup files", sqliteOnly, () => {
       [/a backup of the demo/, "demo"],
       [/Nobody in the backup/, "real", "--remove", randomUUID()],
     ]) {
-      const restore = ["restore", path(file), "--replace", ...words];
-      assert.match(await server.run(restore, 1), message);
+      const replace = [path(file), "--replace", ...words];
+      assert.match(await server.restore(replace, 1), message);
     }
     assert.deepEqual(await sortedDump(server.db), before);
     const intoDemo = await runCommand(t, ["restore", path("real")], demo);

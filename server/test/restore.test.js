@@ -70,12 +70,14 @@ test("a backup at 9, a completion at 10 and a restore at 11", async (t) => {
     deleteRequestedAt: "2020-01-01T00:00:00.000Z",
   });
   await keepHouse(server.context);
+  assert.match(await server.restore([file, "--replace"], 1), /is in use/);
+  await ok(worker.get("/me"));
   await server.stop();
 
-  assert.match(await server.run(["restore", file], 1), /holds data.*--replace/);
+  assert.match(await server.restore([file], 1), /holds data.*--replace/);
   // Naming someone who has been erased already does no harm.
   const words = ["--replace", "--erase", erased.user.id];
-  const report = await server.run(["restore", file, ...words]);
+  const report = await server.restore([file, ...words]);
   await server.serve();
 
   await t.test("nobody gets back what was taken from them", async () => {
@@ -126,7 +128,7 @@ test("a backup at 9, a completion at 10 and a restore at 11", async (t) => {
     async (t) => {
       const fresh = await createInstallation(t, { onPostgres: false });
       const words = ["--remove", leaver.user.id, "--erase", erased.user.id];
-      const warning = await fresh.run(["restore", file, ...words]);
+      const warning = await fresh.restore([file, ...words]);
       assert.match(warning, /after the backup is back/);
       assert.match(warning, /removed +Quillon Vex .*asked to be deleted/);
       assert.deepEqual(await rolesIn(fresh), {
@@ -159,7 +161,7 @@ test("a company whose new owner the backup lacks is named, and not erased at onc
   });
   await server.stop();
 
-  const report = await server.run(["restore", file, "--replace"]);
+  const report = await server.restore([file, "--replace"]);
   await keepHouse(server.context);
   assert.match(await dumpDatabase(server.db), /Quillon Vex/);
   assert.match(report, /Kept Pools\n {2}Warning: .*last owner/);

@@ -19,18 +19,20 @@ export async function createInstallation(
   const DATA_DIR = mkdtempSync(join(tmpdir(), "field-service-"));
   const postgres = onPostgres ? await createPostgresDatabase() : null;
   const env = { DATA_DIR, DATABASE_URL: postgres?.url };
-  const db = await openStorage(readSettings(env));
-  const context = { db, providers: {}, now: () => new Date() };
+  const open = () => openStorage(readSettings(env));
+  const context = { db: await open(), providers: {}, now: () => new Date() };
   t.after(async () => {
     await installation.stop?.();
-    await db.destroy();
+    await context.db.destroy();
     await postgres?.drop();
     rmSync(DATA_DIR, { recursive: true });
   });
 
   const installation = {
     env,
-    db,
+    get db() {
+      return context.db;
+    },
     context,
     /** Adds what `runCommand` gives to the installation. */
     async serve(settings) {
@@ -42,6 +44,13 @@ export async function createInstallation(
     async run(words, exitsWith = 0) {
       const { exitCode, output } = await runCommand(t, words, env);
       assert.equal(exitCode, exitsWith, output);
+      return output;
+    },
+    /** Closes the test's own connection meanwhile, which would pass for a server's. */
+    async restore(words, exitsWith) {
+      await context.db.destroy();
+      const output = await installation.run(["restore", ...words], exitsWith);
+      context.db = await open();
       return output;
     },
     /** A real server believes only Apple and Google, so this starts from their yes. */
