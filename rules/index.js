@@ -1,3 +1,4 @@
+export * from "./abbreviations.js";
 export * from "./accounts.js";
 export * from "./changes.js";
 export * from "./checklist/index.js";

@@ -228,6 +228,31 @@ test("search follows a site that is changed, handed on or deleted", async (t) =>
   assert.deepEqual([await found("elm"), await found("heron")], [[], ["Ben"]]);
 });
 
+test("search takes a street's long or short form, and either way to write and", async (t) => {
+  const crew = await startCrew(t);
+  const [bob, cy] = ["Bob & Mary", "Cy and Di"];
+  await addSite(crew.owner, { name: bob, address: "12 N. Penstock Dr., Mesa" });
+  await addSite(crew.owner, { name: cy, address: "3 Dryden Road" });
+  const phone = await crew.phoneOf(crew.owner);
+
+  for (const [text, name] of [
+    ["penstock drive", bob],
+    ["north penstock dri", bob],
+    ["drive", bob],
+    ["dryden rd", cy],
+    ["bob and mary", bob],
+    ["bob & mary", bob],
+    ["cy & di", cy],
+  ]) {
+    const found = await phone.read(searchCustomers, { text });
+    assert.deepEqual(
+      found.map((each) => each.name),
+      [name],
+      text,
+    );
+  }
+});
+
 test("deleting a customer takes its scheduled jobs and keeps the finished", async (t) => {
   const crew = await startCrew(t);
   const done = await crew.schedule();

@@ -5,7 +5,7 @@ import {
   NAME_WORDS,
   STATES,
   STREET_TYPES,
-} from "./abbreviations.js";
+} from "../../../rules/index.js";
 
 const SHORT = new Map([...DIRECTIONS, ...STREET_TYPES, ...NAME_WORDS]);
 

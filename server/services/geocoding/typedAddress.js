@@ -1,6 +1,6 @@
 // Without commas, nothing marks where a street ends and its town begins. So a
 // typed address is read in every way, and the table says which one exists.
-import { DIRECTIONS, STATES } from "./abbreviations.js";
+import { DIRECTIONS, STATES } from "../../../rules/index.js";
 import {
   fold,
   houseKey,

@@ -1,13 +1,7 @@
 // Every table keeps whole rows as JSON, beside the few columns that queries
 // filter or sort by.
 import { needsAttention } from "../../../../rules/index.js";
-
-/** Lower case, with no accents or punctuation: what search compares. */
-export const searchable = (text) =>
-  text
-    .normalize("NFD")
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’().,+#%_\\-]/g, "");
+import { searchable, searchableAddress } from "./searchText.js";
 
 const fields = (...names) =>
   Object.fromEntries(names.map((name) => [name, (row) => row[name]]));
@@ -23,7 +17,7 @@ export const TABLES = {
   sites: {
     ...fields("customerId"),
     hidden,
-    search: ({ address }) => searchable(address),
+    search: ({ address }) => searchableAddress(address),
   },
   siteParts: fields("siteId"),
   siteMemories: {},

@@ -1,4 +1,4 @@
-import { searchable } from "../schema.js";
+import { searchable } from "../searchText.js";
 import { LIST } from "../tables.js";
 
 const MOST_SEARCH_WORDS = 8;
