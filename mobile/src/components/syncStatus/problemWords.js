@@ -21,7 +21,7 @@ export function refusalWords({ lastError }) {
 export function refusalAdvice({ lastError }, isOffice) {
   if (!isOffice) return "Tell the office, and tap Retry once it is put right.";
   return fieldAtFault(lastError) === "assigneeId"
-    ? "Move the stop to another worker on the day board, then tap Retry. If it is still refused, discard it and add the job again."
+    ? "Move the stop to another worker on the day board, then tap Retry. If it is not there or is still refused, discard this and add the job again."
     : "Put it right and tap Retry, or discard it.";
 }
 
