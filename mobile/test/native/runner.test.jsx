@@ -24,8 +24,8 @@ beforeEach(() => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-const Live = ({ store, onLeave }) => (
-  <Runner run={useStore(store)} title="Ada Marsh" onLeave={onLeave} />
+const Live = ({ store, ...exits }) => (
+  <Runner run={useStore(store)} title="Ada Marsh" {...exits} />
 );
 
 /** The runner on a `disk` that can be full, or wait for a promise. */
@@ -52,15 +52,15 @@ function showRunner(...steps) {
   });
   const record = { template, results: [], photos: [], date: "2027-03-10" };
   const store = createRun({ record, storage });
-  const onLeave = jest.fn();
+  const exits = { onLeave: jest.fn(), onComplete: jest.fn() };
   render(
     <AppFrame sunMode>
       <NavigationContainer>
-        <Live {...{ store, onLeave }} />
+        <Live store={store} {...exits} />
       </NavigationContainer>
     </AppFrame>,
   );
-  return { disk, onLeave, actions: store.getState().actions };
+  return { disk, ...exits, actions: store.getState().actions };
 }
 
 const passTime = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -91,6 +91,52 @@ test("a digit typed while Next is saving belongs to the step that follows", asyn
   await release();
   await tap("Next");
   expect(numbersOn(disk)).toEqual([7, 3]);
+});
+
+describe("while a pick is on its way to the disk", () => {
+  const heading = (name) => screen.queryByRole("heading", { name });
+
+  async function pickSlowly(...laterSteps) {
+    const runner = showRunner(reading("pH"), ...laterSteps);
+    const release = holdWrites(runner.disk);
+    await tap("7.4", "radio");
+    return { ...runner, release };
+  }
+
+  test("the next step shows, but Saved does not, and nothing moves further", async () => {
+    const { disk, release } = await pickSlowly(reading("Salt"), SKIMMED);
+    await tap("7.4", "radio");
+    expect(heading("Salt")).toBeOnTheScreen();
+    expect(screen.queryByText("Saved")).toBeNull();
+    await release();
+    expect(numbersOn(disk)).toEqual([7.4, 7.4]);
+    expect(heading("Skimmed")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Saved. Salt: 7.4")).toBeOnTheScreen();
+  });
+
+  test("a failure brings its step back, and a digit meant for the next does not replace it", async () => {
+    const { disk, release } = await pickSlowly(reading("Salt"));
+    await tap("3");
+    disk.isFull = true;
+    await release();
+    expect(heading("pH")).toBeOnTheScreen();
+    expect(screen.getByText("Not saved")).toBeOnTheScreen();
+    disk.isFull = false;
+    await tap("Try again");
+    expect(numbersOn(disk)).toEqual([7.4]);
+  });
+
+  test.each([
+    ["waits for it", false, 1],
+    ["does nothing if it fails", true, 0],
+  ])("Complete %s", async (_, isFull, completions) => {
+    const { disk, release, onComplete } = await pickSlowly();
+    await tap("Complete");
+    expect(onComplete).not.toHaveBeenCalled();
+    disk.isFull = isFull;
+    await release();
+    expect(onComplete).toHaveBeenCalledTimes(completions);
+  });
 });
 
 test("trying again after a failed pick saves the pick, not the digits typed before it", async () => {

@@ -41,7 +41,7 @@ export default function SummaryButtons({ run, onComplete }) {
   async function confirm() {
     setOutcome("saving");
     try {
-      await onComplete();
+      if (await actions.prepareToLeave()) await onComplete();
     } catch {
       setOutcome("failed");
     }

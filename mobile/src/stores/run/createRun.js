@@ -21,7 +21,7 @@ import {
 } from "./moves";
 import { coalesced, takingTurns } from "./turns";
 import { isAnswered, receiptFor, tappedValue, viewOf } from "./view";
-import { createWrites } from "./writes";
+import { createWrites, withAnswer } from "./writes";
 
 /**
  * One checklist being worked, held in memory so that a tap reads nothing back.
@@ -86,9 +86,23 @@ export function createRun({ record, progress, storage }) {
 
   const onward = () => placeAfter(evaluation, get().place, get().returnTo);
 
-  /** Runs a write for the open step and tells whether it committed. */
-  async function commit(write, { movesOn, keepsDraft, value } = {}) {
+  /** What follows the open step if `fields` are its first answer, and a normal one. */
+  function viewAfter(fields) {
+    const { item, place, returnTo } = get();
+    if (isAnswered(item)) return null;
+    const results = withAnswer(record.results, item, fields);
+    const expected = evaluateChecklist({ ...record, results });
+    if (receiptFor(itemAt(expected, place)).flagged) return null;
+    return viewOf(expected, placeAfter(expected, place, returnTo));
+  }
+
+  /**
+   * Runs a write for the open step and tells whether it committed. The view `ahead`
+   * is shown meanwhile, so that nobody waits for the disk; a failure comes back.
+   */
+  async function commit(write, { ahead, keepsDraft, value } = {}) {
     const { item, place } = get();
+    if (ahead) set({ ...ahead, failure: null });
     try {
       await write(item);
     } catch (error) {
@@ -96,15 +110,14 @@ export function createRun({ record, progress, storage }) {
       feelWarning();
       const retry = () => commit(write, { keepsDraft, value });
       const failure = { message: messageOf(error), retry, value };
-      set({ ...viewOf(evaluation, place), saved: null, failure });
+      moveTo(place, { saved: null, failure });
       return false;
     }
     const saved = receiptFor(itemAt(evaluation, place));
     (saved.flagged ? feelWarning : feelSaved)();
     const drafts = { ...get().drafts };
     if (!keepsDraft) delete drafts[place];
-    const goesOn = movesOn && !isAnswered(item) && !saved.flagged;
-    moveTo(goesOn ? onward() : place, { saved, drafts, failure: null });
+    moveTo(get().place, { saved, drafts, failure: null });
     return true;
   }
 
@@ -133,21 +146,27 @@ export function createRun({ record, progress, storage }) {
     keepProgress();
   }
 
-  function answer(fields, options) {
+  function answer(fields, { movesOn } = {}) {
     const { item, drafts } = get();
     // A pick replaces typed digits even if its write fails, or a retry would save them.
     if (item.step.type === "reading" && drafts[item.id]) editDraft(null);
     return commit(() => writes.saveAnswer(item, fields), {
-      ...options,
+      ahead: movesOn && viewAfter(fields),
       value: tappedValue(item, fields),
     });
   }
 
-  function pressKey(key) {
-    const { item, drafts } = get();
-    if (item?.step.type !== "reading" || item.computed) return;
-    editDraft(draftAfterKey(item, drafts[item.id], key));
-  }
+  // A digit typed while an answer is still saving belongs to the step that
+  // follows, so it must not change that answer if the write fails.
+  const pressKey = inTurn(
+    (key, failureSeen) => {
+      const { item, drafts, failure } = get();
+      if (item?.step.type !== "reading" || item.computed) return;
+      if (failure?.retry && failure !== failureSeen) return;
+      editDraft(draftAfterKey(item, drafts[item.id], key));
+    },
+    { anyStep: true },
+  );
 
   const actions = {
     editDraft,
@@ -172,8 +191,7 @@ export function createRun({ record, progress, storage }) {
       if (await answer({ cantDoReason })) moveTo(onward());
     }),
 
-    // A digit typed while Next is still saving belongs to the step that follows.
-    pressKey: inTurn(pressKey, { anyStep: true }),
+    pressKey: (key) => pressKey(key, get().failure),
     dismissDoubt: () => set({ doubt: null }),
     resolveDoubt: inTurn((value) => {
       const then = get().doubt?.then;

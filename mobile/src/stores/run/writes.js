@@ -11,6 +11,11 @@ const slotOf = (item) => ({
 
 const outside = (item) => (row) => slotId(row.stepId, row.partId) !== item.id;
 
+export const withAnswer = (results, item, answer) => [
+  ...results.filter(outside(item)),
+  { ...slotOf(item), ...answer },
+];
+
 /**
  * `record` is {basis, results, photos}. `storage` has:
  * saveAnswer(slot, fields) and addPhoto(slot, picture), which give the row;
@@ -24,7 +29,7 @@ export function createWrites(storage, getRecord, apply) {
       slotOf(item),
       answerSchema.parse(fields),
     );
-    apply({ results: [...getRecord().results.filter(outside(item)), result] });
+    apply({ results: withAnswer(getRecord().results, item, result) });
   }
 
   async function clearAnswer(item) {
