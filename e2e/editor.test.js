@@ -226,7 +226,7 @@ test("a refusal names its step and leads to the field", async (t) => {
   await editor.closeSheet();
 
   await editor.type("Minimum", "1,500");
-  await phone.see("Write 1500 or 1.500");
+  await phone.see("Write 1500, or 1.500 if the comma is a decimal point");
   await phone.tap("Go back");
   await phone.tap("Go back");
   await phone.tap("Discard");

@@ -54,6 +54,9 @@ export function stillNeeded(step, value) {
 export function isProblemAnswer(step, value) {
   if (value === null) return false;
   if (step.type === "check") return value === step.problemAnswer;
+  if (step.type === "materials") {
+    return step.regulated && step.required && value.length === 0;
+  }
   return (
     step.type === "choice" &&
     step.options.some(({ id, problem }) => problem && value.includes(id))

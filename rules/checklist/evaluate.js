@@ -2,9 +2,14 @@ import { answersStep } from "./answers.js";
 import { conditionHolds } from "./conditions.js";
 import { adviseDoses } from "./doses.js";
 import { flagsOf } from "./flags.js";
-import { hiddenItem, showItem, slotId } from "./items.js";
+import { hiddenItem, isAnswered, showItem, slotId } from "./items.js";
 import { groupBy, indexMemory, latestMemory } from "./memory.js";
-import { askAgainForParts, partsFields, partsStep } from "./parts.js";
+import {
+  askAgainForParts,
+  closeRemovedParts,
+  partsFields,
+  partsStep,
+} from "./parts.js";
 
 const slotOf = ({ stepId, partId }) => slotId(stepId, partId);
 
@@ -100,6 +105,7 @@ function buildItems(template, { parts, memory }, slotFor) {
 
   // Last, since these also depend on answers further down.
   const items = [...itemsById.values()];
+  closeRemovedParts(items);
   askAgainForParts(items);
   const memoryByPart = groupBy(memory, ({ partId }) => partId ?? null);
   adviseDoses(items, (part) => ({
@@ -110,7 +116,7 @@ function buildItems(template, { parts, memory }, slotFor) {
 }
 
 function outsideRecord(items, results, photos) {
-  const answered = items.filter((item) => item.value !== null || item.cantDo);
+  const answered = items.filter(isAnswered);
   const recorded = new Set(
     answered.flatMap((item) => [item.result, ...item.photos]),
   );

@@ -6,15 +6,22 @@ import { shorten } from "./shorten.js";
 
 const answerOf = (item) => shorten(describeAnswer(item));
 
+// Flags outlive an account's deletion, so what identifies a worker is left out of them.
+const impersonal = (item, instead) =>
+  item.step.identifiesWorker ? instead : answerOf(item);
+
+function removalWords({ parts = [] }) {
+  const names = parts.filter(({ removed }) => removed).map(({ name }) => name);
+  return names.length > 0 && `Removed ${shorten(names.join(", "))}`;
+}
+
 const FLAG_WORDS = {
   outOfRange: (item) =>
     item.outOfRange &&
     `${answerOf(item)} (should be ${formatRange(item.range, item.step.unit)})`,
   implausible: (item) => item.implausible && `${answerOf(item)} looks wrong`,
   problem: (item) => item.problem && answerOf(item),
-  // Flags outlive an account's deletion, so these reasons are left out of them.
-  cantDo: (item) =>
-    item.cantDo && (item.step.identifiesWorker ? "Can't do" : answerOf(item)),
+  cantDo: (item) => item.cantDo && impersonal(item, "Can't do"),
   changedFact: (item) =>
     item.remembered &&
     !isSameValue(item.value, item.remembered.value) &&
@@ -22,6 +29,16 @@ const FLAG_WORDS = {
   doseChanged: (item) =>
     item.doses?.rowsToCheck.length > 0 &&
     "A reading or the volume changed after a dose was taken. Check the amount",
+  note: (item) =>
+    item.step.type === "note" &&
+    item.step.tellsOffice &&
+    item.state === "asked" &&
+    item.value &&
+    impersonal(item, "See the note"),
+  partRemoved: removalWords,
+  nothingApplies: (item) =>
+    item.nothingApplies &&
+    `Nothing in this checklist applies to ${answerOf(item)}`,
 };
 
 const FLAG_KINDS = Object.keys(FLAG_WORDS);

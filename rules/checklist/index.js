@@ -10,7 +10,7 @@ export {
 } from "./describe.js";
 export { evaluateChecklist, sectionRuns } from "./evaluate.js";
 export { concernsOf, flagsOf } from "./flags.js";
-export { slotId } from "./items.js";
+export { isAnswered, slotId } from "./items.js";
 export { latestMemory, memoryFromVisit, reliedBasis } from "./memory.js";
 export {
   formatAmount,
@@ -21,7 +21,12 @@ export {
   likelyMeant,
   parseReading,
 } from "./numbers.js";
-export { nextPartName, numberedPartNames, optionInName } from "./parts.js";
+export {
+  nextPartName,
+  numberedPartNames,
+  optionInName,
+  withPartRemoved,
+} from "./parts.js";
 export {
   answerFields,
   basisSchema,

@@ -40,6 +40,8 @@ export const hiddenItem = (step, part, section) => ({
   doses: null,
 });
 
+export const isAnswered = (item) => item.value !== null || Boolean(item.cantDo);
+
 function computedFields(step, scope) {
   const { value, working, gap } = calculate(step.calculation, scope);
   return {

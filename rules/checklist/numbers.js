@@ -27,7 +27,9 @@ export function parseReading(text, step = {}) {
       .filter(({ value }) => !isImplausible(step, value));
     return meanings.length === 1
       ? meanings[0]
-      : { error: `Write ${whole} or ${decimal}` };
+      : {
+          error: `Write ${whole}, or ${decimal} if the comma is a decimal point`,
+        };
   }
   const plain = withoutGrouping(digits);
   if (plain === null) return { error: "Enter a number, such as 7.5" };

@@ -1,11 +1,20 @@
 // The item on which a worker says which pools, zones or rooms a site has.
 import { comparablePartName } from "../ids.js";
+import { hiddenItem, isAnswered } from "./items.js";
 import { groupBy } from "./memory.js";
 
 function isUnusedAmong(parts) {
   const used = new Set(parts.map(({ name }) => comparablePartName(name)));
   return (name) => !used.has(comparablePartName(name));
 }
+
+const isRemoved = (part) => part?.removed;
+
+/** A part that the site had before today stays in the visit, for its answers and its flag. */
+export const withPartRemoved = (parts, id) =>
+  parts
+    .filter((part) => !(part.id === id && part.added))
+    .map((part) => (part.id === id ? { ...part, removed: true } : part));
 
 /** A step of its own type, so that every item can be handled by its step. */
 export const partsStep = ({ id, repeat }) => ({
@@ -18,11 +27,13 @@ export const partsStep = ({ id, repeat }) => ({
 export function partsFields(section, parts) {
   const hasParts = parts.length > 0;
   // It stays a step of this visit while the worker is still adding the first ones.
-  const isKnown = parts.some((part) => !part.added);
+  const isKnown = parts.some((part) => !part.added) && !parts.some(isRemoved);
+  const nameOf = (part) =>
+    isRemoved(part) ? `${part.name} (removed)` : part.name;
   return {
     state: isKnown ? "remembered" : "asked",
     title: section.repeat.noun,
-    value: hasParts ? parts.map(({ name }) => name) : null,
+    value: hasParts ? parts.map(nameOf) : null,
     done: hasParts,
     needs: hasParts ? null : "Add at least one",
     parts,
@@ -30,20 +41,36 @@ export function partsFields(section, parts) {
   };
 }
 
+/** A removed part is asked nothing more. Its answers stay, with the facts that they rest on. */
+export function closeRemovedParts(items) {
+  const ofRemoved = items.filter(({ part }) => isRemoved(part));
+  for (const own of groupBy(ofRemoved, ({ part }) => part).values()) {
+    const wasWorked = own.some(
+      (item) => item.state === "asked" && !item.computed && isAnswered(item),
+    );
+    for (const item of own.filter((each) => !(wasWorked && isAnswered(each)))) {
+      Object.assign(item, hiddenItem(item.step, item.part, item.section));
+    }
+  }
+}
+
 /**
  * A spa service at a site with only a pool on file would ask nothing. So the parts
- * are asked for again where none on file has any step of every visit to do.
+ * are asked for again where none on file has any step of every visit to do, and
+ * the office is told if their facts still rule every step out.
  */
 export function askAgainForParts(items) {
-  const everyVisit = groupBy(
-    items.filter(({ part, step }) => part && step.ask === "visit"),
-    ({ part }) => part.kind,
-  );
+  const byKind = groupBy(items, ({ part }) => part?.kind);
   for (const item of items.filter(({ parts }) => parts)) {
-    const isPassedOver = everyVisit
-      .get(item.section.repeat.kind)
-      ?.every(({ part, state }) => part.added || state === "hidden");
-    if (isPassedOver) item.state = "asked";
+    const ofParts = byKind.get(item.section.repeat.kind) ?? [];
+    const everyVisit = ofParts.filter(({ step }) => step.ask === "visit");
+    const hasWork = ({ part, state }) => !part.added && state !== "hidden";
+    if (everyVisit.length === 0 || everyVisit.some(hasWork)) continue;
+    const shown = ofParts.filter(({ state }) => state !== "hidden");
+    item.state = "asked";
+    item.nothingApplies =
+      shown.length > 0 &&
+      shown.every(({ step, value }) => step.ask === "once" && value !== null);
   }
 }
 

@@ -61,8 +61,9 @@ export const basisSchema = z
         id: uuid,
         kind: handle,
         name: requiredText(LIMITS.nameLength),
-        // Set on a part that the worker added during this visit.
+        // Set on a part that the worker added, or removed, during this visit.
         added: z.boolean().optional(),
+        removed: z.boolean().optional(),
       }),
       LIMITS.partsPerSite,
     ),

@@ -97,6 +97,7 @@ export const stepSchema = z.object({
 
   phrases: listOrEmpty(label, LIMITS.optionsPerStep),
   offerLast: offByDefault,
+  tellsOffice: offByDefault,
 
   products: listOrEmpty(
     z.object({ id: handle, ...productFields }),

@@ -16,7 +16,7 @@ const OF_TYPE = {
   check: "problemAnswer",
   reading: "unit min max ranges picks plausibleMin plausibleMax calculation",
   photo: "minPhotos identifiesWorker",
-  note: "phrases offerLast identifiesWorker",
+  note: "phrases offerLast tellsOffice identifiesWorker",
   signature: "identifiesWorker",
   choice: "options multiple",
   materials: "products doses regulated",

@@ -3,6 +3,7 @@
 import {
   describeAnswer,
   describeMaterial,
+  isAnswered,
   slotId,
 } from "../checklist/index.js";
 import { currentBasis, evaluateVisit, finishedAtOf } from "../visits.js";
@@ -34,9 +35,7 @@ export function readVisit({ parts = [], memory = [], ...rows }) {
 }
 
 export const hasAnswer = (item) =>
-  item.state === "asked" &&
-  item.step.type !== "parts" &&
-  (item.value !== null || item.cantDo !== null);
+  item.state === "asked" && item.step.type !== "parts" && isAnswered(item);
 
 /** When the item was answered, or null. */
 export const answeredAt = (item) =>

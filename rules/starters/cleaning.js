@@ -26,7 +26,7 @@ export const siteClean = starter({
   name: "Site clean",
   sections: [
     section(
-      "Clean each room",
+      "Clean and restock",
       [
         hasPlumbing,
         must("Bins emptied?"),
@@ -44,7 +44,7 @@ export const siteClean = starter({
           WITH_PLUMBING,
         ),
         must("Floor vacuumed or mopped?"),
-      ],
+      ].map((step) => ({ ...step, allowCantDo: true })),
       {
         repeat: {
           kind: "room",
@@ -71,7 +71,7 @@ export const siteClean = starter({
       { ...afterPhoto, ...OPTIONAL },
       must("Lights off, windows shut?"),
       must("Doors locked, alarm set?"),
-      officeNote("Order more supplies", "A room was locked"),
+      officeNote("Order more supplies", "Needs a deep clean"),
     ]),
   ],
 });

@@ -19,7 +19,7 @@ export const gateLatched = must("Gate latched?", {
 });
 
 export const officeNote = (...phrases) =>
-  note("Notes for the office", { ...OPTIONAL, phrases });
+  note("Notes for the office", { ...OPTIONAL, tellsOffice: true, phrases });
 
 /** A keyed check, then the photo and the note that its Yes calls for. */
 export const withEvidence = (found, subject, phrases) => [

@@ -2,10 +2,12 @@ import {
   ONCE,
   OPTIONAL,
   above,
+  below,
   choice,
   computed,
   fault,
   includes,
+  is,
   must,
   note,
   plausible,
@@ -39,6 +41,8 @@ const outdoors = {
 const AT_THE_DUCT = { unit: "°F", allowCantDo: true, ...plausible(30, 120) };
 const returnAir = reading("Return air", { key: "hvac.return", ...AT_THE_DUCT });
 const supplyAir = reading("Supply air", { key: "hvac.supply", ...AT_THE_DUCT });
+
+const gasLeak = fault("Any gas leak?", { key: "hvac.gas-leak" });
 
 const coil = (label, fields) =>
   choice(
@@ -95,10 +99,19 @@ export const hvacTuneUp = starter({
       },
     ),
     section(
+      "Heating test",
+      [must("Heat pump heats?", { help: "With the backup heat off." })],
+      when(includes(system, "Heat pump"), below(outdoors, 60)),
+    ),
+    section(
       "Gas heat",
       [
-        fault("Any gas leak?"),
-        must("Burner flame steady and blue?"),
+        gasLeak,
+        must("Gas shut off?", {
+          help: "Light nothing. If the smell stays, get everyone out and call the gas company from outside.",
+          ...when(is(gasLeak, true)),
+        }),
+        must("Burner flame steady and blue?", when(is(gasLeak, false))),
         fault("Heat exchanger cracked?"),
         must("Flue clear and sealed?"),
       ],

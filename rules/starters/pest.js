@@ -49,7 +49,7 @@ export const pestService = starter({
       hasStations,
     ]),
     section(
-      "Check each station",
+      "Check and service",
       [
         choice("Activity", ["None", "Light", problem("Heavy")], {
           allowCantDo: true,

@@ -29,7 +29,9 @@ test("a reading is understood as people type it", () => {
 });
 
 test("text that is ambiguous or no number gives an error", () => {
-  assert.deepEqual(parseReading("15,000"), { error: "Write 15000 or 15.000" });
+  assert.deepEqual(parseReading("15,000"), {
+    error: "Write 15000, or 15.000 if the comma is a decimal point",
+  });
   for (const text of [
     "-",
     ".",

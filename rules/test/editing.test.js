@@ -103,7 +103,7 @@ describe("opening and saving", () => {
     const unclear = set(pool, "Salt", { max: { typed: "3,500" } });
     assert.deepEqual(refusals({ ...unclear, name: " " }), [
       "- | name | This can't be empty",
-      "Salt | max | Write 3500 or 3.500",
+      "Salt | max | Write 3500, or 3.500 if the comma is a decimal point",
     ]);
     assert.deepEqual(refusals(set(pool, "pH", { min: { typed: "8" } })), [
       "pH | min | The minimum is above the maximum",

@@ -220,7 +220,7 @@ test("a corrected fact is read as people type it, and must answer its step", () 
   ).steps;
   assert.deepEqual(checkFact(volume, " 450,5 "), { value: 450.5 });
   assert.deepEqual(checkFact(volume, "15,000"), { value: 15000 });
-  assert.match(checkFact(volume, "150,000").error, /Write 150000 or/);
+  assert.match(checkFact(volume, "150,000").error, /Write 150000, or/);
   assert.deepEqual(checkFact(kind, ["salt"]), { value: ["salt"] });
   assert.match(checkFact(volume, "15").error, /at least 100 gal/);
   assert.match(checkFact(volume, "big").error, /Enter a number/);

@@ -12,6 +12,7 @@ import { startVisit, titlesOf } from "./support/visit.js";
 
 const visitWith = (slug) => startVisit({ template: starterContent(slug) });
 const missing = (visit) => titlesOf(visit.evaluate().missing);
+const flagged = (visit) => visit.evaluate().flags.map(({ message }) => message);
 
 test("there are fourteen starters, and some for each of six trades", () => {
   assert.equal(new Set(starters.map(({ id }) => id)).size, 14);
@@ -135,6 +136,18 @@ test("spa service asks for the spa where only a pool is on file", () => {
   assert.equal(visit.item("Tub: pH").state, "asked");
 });
 
+test("a spa service that finds no spa to test is flagged", () => {
+  const visit = spaServiceAfter("Pool");
+  const nothingFor = (names) => [
+    `Pool or spa: Nothing in this checklist applies to ${names}`,
+  ];
+  assert.deepEqual(flagged(visit), nothingFor("Pool"));
+  assert.deepEqual(flagged(visit.addParts("water", "Tub")), []);
+  visit.answer({ "Tub: Pool or spa?": "Pool" });
+  assert.deepEqual(flagged(visit), nothingFor("Pool, Tub"));
+  assert.deepEqual(flagged(visit.answer({ "Tub: Pool or spa?": "Spa" })), []);
+});
+
 test("a refilled spa is not judged by its old water's calcium", () => {
   const visit = spaServiceAfter("Spa").answer({
     "Spa: Drained and refilled?": true,
@@ -217,3 +230,44 @@ test("the grass sets the mowing height, and the weather what is tested or spread
   const snow = visitWith("snow").answer({ "Pavement temperature": 14 });
   assert.ok(missing(snow).includes("Spreading dry salt?"));
 });
+
+test("a gas leak stops the furnace test, and a cold day tests a heat pump's heating", () => {
+  const furnace = visitWith("hvac").answer({
+    "System type": "Gas furnace",
+    "Any gas leak?": true,
+  });
+  assert.ok(missing(furnace).includes("Gas shut off?"));
+  assert.equal(furnace.item("Burner flame steady and blue?").state, "hidden");
+
+  const pump = visitWith("hvac").answer({ "System type": "Heat pump" });
+  const heatingAt = (degrees) =>
+    pump.answer({ "Outdoor temperature": degrees }).item("Heat pump heats?")
+      .state;
+  assert.deepEqual([heatingAt(59), heatingAt(60)], ["asked", "hidden"]);
+});
+
+for (const [slug, answers, message] of [
+  [
+    "snow",
+    { "Notes for the office": "Needs another pass" },
+    "Notes for the office: Needs another pass",
+  ],
+  [
+    "pest",
+    {
+      "Customer's concerns": "Ants",
+      "Applying any product?": true,
+      "Products applied": false,
+    },
+    "Products applied: None used",
+  ],
+  [
+    "pool-filter",
+    { "Pressure before": 20, "Pressure after": 25 },
+    "Pressure change: 5 psi (should be at most 0 psi)",
+  ],
+]) {
+  test(`the office hears of "${message}"`, () => {
+    assert.deepEqual(flagged(visitWith(slug).answer(answers)), [message]);
+  });
+}

@@ -12,6 +12,7 @@ export default function ReasonSheet({
   confirmTitle,
   onConfirm,
   onClose,
+  children,
 }) {
   const [reason, setReason] = useState("");
   const [error, setError] = useState(null);
@@ -60,6 +61,7 @@ export default function ReasonSheet({
         value={reason}
         onChange={change}
       />
+      {children}
     </Sheet>
   );
 }

@@ -28,7 +28,7 @@ const Live = ({ store, ...exits }) => (
   <Runner run={useStore(store)} title="Ada Marsh" {...exits} />
 );
 
-/** The runner on a `disk` that can be full, or wait for a promise. */
+/** The runner on a `disk` that can be full, or wait for a promise. A step's `onFile` is its memory entry. */
 function showRunner(...steps) {
   const disk = { saved: [], isFull: false, busy: null };
   async function save(slot, fields) {
@@ -50,7 +50,14 @@ function showRunner(...steps) {
     name: "Pool check",
     steps: steps.map((step) => ({ id: randomUUID(), ...step })),
   });
-  const record = { template, results: [], photos: [], date: "2027-03-10" };
+  const basis = { memory: steps.flatMap(({ onFile }) => onFile ?? []) };
+  const record = {
+    template,
+    basis,
+    results: [],
+    photos: [],
+    date: "2027-03-10",
+  };
   const store = createRun({ record, storage });
   const exits = { onLeave: jest.fn(), onComplete: jest.fn() };
   render(
@@ -259,4 +266,59 @@ test("a part added as Spa is recorded as one and not asked, and Back corrects it
   await actions.addParts(() => ["spa"]);
   await actions.next();
   expect(shown().value).toEqual([pool.id]);
+});
+
+test("a signature with no name stays on its step, though the step is optional", async () => {
+  const { disk, actions } = showRunner({ type: "signature", label: "Sign" });
+  act(() => actions.editDraft({ strokes: ["M0 0L90 40"], name: " " }));
+  await tap("Next");
+  expect(screen.getByText("Give the signer's name")).toBeOnTheScreen();
+  expect(disk.saved).toEqual([]);
+});
+
+test("unticking all of a remembered choice does not tick it again", async () => {
+  const options = ["Cooler", "Furnace", "Pump"].map((label) => ({
+    id: label,
+    label,
+  }));
+  const id = randomUUID();
+  const fact = { type: "choice", key: "system", partId: null, unit: null };
+  const { disk, actions } = showRunner({
+    ...fact,
+    label: "System",
+    ask: "once",
+    multiple: true,
+    options,
+    id,
+    onFile: {
+      ...fact,
+      value: ["Cooler", "Furnace"],
+      date: "2027-03-01",
+      visitId: randomUUID(),
+    },
+  });
+  act(() => actions.open(id));
+  for (const { label } of options) await tap(label, "checkbox");
+  expect(disk.saved.at(-1).choices).toEqual(["Pump"]);
+});
+
+test("one reason can stand for the rest of a part, and for no other part", async () => {
+  const run = createPracticeRun(starter("cleaning"));
+  const { actions } = run.getState();
+  await actions.addParts(() => ["Restroom", "Lobby"]);
+  await actions.next();
+  await actions.answer({ boolValue: true }, { movesOn: true });
+  await actions.answer({ boolValue: true }, { movesOn: true });
+  await actions.cantDo("No access", { forRestOfPart: true });
+  const { item, evaluation } = run.getState();
+  expect(item.title).toBe("Lobby: Sinks or toilets here?");
+  const restroom = evaluation.asked.filter(
+    ({ part }) => part?.name === "Restroom",
+  );
+  expect(restroom.map(({ value, cantDo }) => cantDo ?? value)).toEqual([
+    true,
+    true,
+    ...Array(5).fill("No access"),
+  ]);
+  expect(evaluation.flags).toHaveLength(5);
 });

@@ -37,7 +37,7 @@ export const irrigationCheck = starter({
       ]),
     ]),
     section(
-      "Run each zone",
+      "Run and inspect",
       [
         must("Valve opens and closes?"),
         heads,

@@ -1,5 +1,6 @@
 import {
   choice,
+  computed,
   is,
   materials,
   must,
@@ -58,6 +59,16 @@ export const filterClean = starter({
         help: "Weekly visits compare the gauge with this.",
         ask: "visit",
       },
+      computed(
+        "Pressure change",
+        "difference",
+        { from: cleanPressure, subtract: filterPressure },
+        {
+          unit: "psi",
+          max: 0,
+          help: "A clean lowers it. If it rose, check the valves and the gauge.",
+        },
+      ),
       gateLatched,
       officeNote("Gauge is broken", "Order new cartridges", "Sand is due"),
     ]),

@@ -140,7 +140,7 @@ const waterBalance = computed(
     key: "pool.saturation-index",
     min: -0.3,
     max: 0.3,
-    help: "Low water etches plaster and metal. High water leaves scale.",
+    help: "A low index etches plaster and metal. A high one leaves scale.",
   },
 );
 

@@ -72,6 +72,7 @@ function drawStep(dice, number, reachable) {
     options: OPTIONS,
     multiple: dice.oneIn(2),
     regulated: dice.oneIn(2),
+    tellsOffice: dice.oneIn(2),
     ...(type === "reading" && drawReading(dice, reachable)),
   };
 }

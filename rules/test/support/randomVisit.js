@@ -57,6 +57,7 @@ export function drawVisit(dice, template) {
         id: derivedId("part", kind, index),
         kind,
         name: `${kind} ${index + 1}`,
+        removed: dice.oneIn(4),
       })),
     );
   const [results, photos, memory] = [[], [], []];

@@ -23,7 +23,8 @@ function normalReading({ step, range }) {
 const NORMAL_ANSWER = {
   check: ({ step }) => ({ boolValue: step.problemAnswer !== true }),
   reading: (item) => ({ numberValue: normalReading(item) }),
-  note: () => ({ text: "All in order" }),
+  note: ({ step }) =>
+    step.tellsOffice && !step.required ? {} : { text: "All in order" },
   choice: ({ step: { options } }) => ({
     choices: [(options.find(({ problem }) => !problem) ?? options[0]).id],
   }),

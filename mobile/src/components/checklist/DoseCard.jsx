@@ -9,15 +9,13 @@ export default function DoseCard({ suggestion, number, count, onTake }) {
   const amount = formatAmount(row.amount, row.unit);
   return (
     <Card role="group" aria-label={`Suggested: ${row.name}`}>
-      {count > 1 && (
-        <Text variant="caption" tone="soft" className="-mb-2">
-          Dose {number} of {count}
-        </Text>
-      )}
       <Text variant="heading">
         Suggested: {amount} {row.name}
+        {count > 1 && ` (${number}\u00a0of\u00a0${count})`}
       </Text>
-      <Text tone="soft">{working}</Text>
+      <Text variant="small" tone="soft">
+        {working}
+      </Text>
       {caution && (
         <Text variant="strong" tone="amber">
           {caution}

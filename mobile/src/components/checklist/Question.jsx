@@ -1,6 +1,5 @@
 import { View } from "react-native";
-import { Flag } from "../icons";
-import StatusPill from "../StatusPill";
+import FlaggedPill from "./FlaggedPill";
 import PreviousValues from "./PreviousValues";
 import StepTitle from "./StepTitle";
 
@@ -10,11 +9,7 @@ export default function Question({ item, cramped }) {
     <View className={`grow justify-center ${cramped ? "gap-0.5" : "gap-2"}`}>
       <StepTitle item={item} cramped={cramped} />
       <PreviousValues item={item} />
-      {item.problem && (
-        <View role="status" aria-live="polite">
-          <StatusPill tone="amber" icon={Flag} text="Flagged for the office" />
-        </View>
-      )}
+      {item.problem && <FlaggedPill />}
     </View>
   );
 }

@@ -74,9 +74,7 @@ export default function Runner({
       {sheet === "overview" && (
         <Overview {...{ run, title, stop, onSkip }} onClose={closeSheet} />
       )}
-      {sheet === "cantDo" && (
-        <CantDoSheet onGive={actions.cantDo} onClose={closeSheet} />
-      )}
+      {sheet === "cantDo" && <CantDoSheet run={run} onClose={closeSheet} />}
       {sheet === "unsaved" && (
         <Dialog
           visible

@@ -1,3 +1,3 @@
 /** What the site's memory answers for this visit. */
 export default ({ items }) =>
-  items.filter(({ state }) => state === "remembered");
+  items.filter(({ state, part }) => state === "remembered" && !part?.removed);

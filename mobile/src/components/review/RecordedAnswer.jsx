@@ -18,6 +18,7 @@ const FLAG_NAMES = {
   cantDo: "Not done",
   changedFact: "Changed",
   doseChanged: "Check the dose",
+  note: "For the office",
 };
 
 const LONGEST_BESIDE_LABEL = 12;

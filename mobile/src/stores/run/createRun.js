@@ -1,4 +1,4 @@
-import { evaluateChecklist } from "@rules";
+import { evaluateChecklist, isAnswered } from "@rules";
 import { createStore } from "zustand";
 import { Refusal } from "@/services/database";
 import { takePhoto } from "@/services/device/camera";
@@ -20,7 +20,7 @@ import {
   startingPlace,
 } from "./moves";
 import { coalesced, takingTurns } from "./turns";
-import { isAnswered, receiptFor, tappedValue, viewOf } from "./view";
+import { receiptFor, tappedValue, viewOf } from "./view";
 import { createWrites, withAnswer } from "./writes";
 
 /**
@@ -84,7 +84,8 @@ export function createRun({ record, progress, storage }) {
     }
   }
 
-  const onward = () => placeAfter(evaluation, get().place, get().returnTo);
+  const onward = (passed) =>
+    placeAfter(evaluation, get().place, get().returnTo, passed);
 
   /** What follows the open step if `fields` are its first answer, and a normal one. */
   function viewAfter(fields) {
@@ -113,11 +114,16 @@ export function createRun({ record, progress, storage }) {
       moveTo(place, { saved: null, failure });
       return false;
     }
-    const saved = receiptFor(itemAt(evaluation, place));
+    const saved = receiptFor(evaluation.items.find(({ id }) => id === place));
     (saved.flagged ? feelWarning : feelSaved)();
     const drafts = { ...get().drafts };
     if (!keepsDraft) delete drafts[place];
-    moveTo(get().place, { saved, drafts, failure: null });
+    // Clearing a removed part's answer hides its step.
+    moveTo(startingPlace(evaluation, get().place), {
+      saved,
+      drafts,
+      failure: null,
+    });
     return true;
   }
 
@@ -148,8 +154,8 @@ export function createRun({ record, progress, storage }) {
 
   function answer(fields, { movesOn } = {}) {
     const { item, drafts } = get();
-    // A pick replaces typed digits even if its write fails, or a retry would save them.
-    if (item.step.type === "reading" && drafts[item.id]) editDraft(null);
+    // A tap replaces the draft even if its write fails, or a retry would save the draft.
+    if (settlesOnLeaving(item) && drafts[item.id]) editDraft(null);
     return commit(() => writes.saveAnswer(item, fields), {
       ahead: movesOn && viewAfter(fields),
       value: tappedValue(item, fields),
@@ -179,16 +185,31 @@ export function createRun({ record, progress, storage }) {
     }),
     answer: inTurn(answer),
     clear: inTurn(() => commit(writes.clearAnswer)),
-    /** `change` gets the list as it is in its turn, so two quick taps both count. */
-    editList: inTurn((field, change) => {
+    /** `change` gets the rows as they are in its turn, so two quick taps both count. */
+    editMaterials: inTurn((change) => {
       const { value } = get().item;
-      const list = change(Array.isArray(value) ? value : []);
-      return list.length > 0
-        ? answer({ [field]: list })
+      const materials = change(Array.isArray(value) ? value : []);
+      return materials.length > 0
+        ? answer({ materials })
         : commit(writes.clearAnswer);
     }),
-    cantDo: inTurn(async (cantDoReason) => {
-      if (await answer({ cantDoReason })) moveTo(onward());
+    editChoices: inTurn((change) => {
+      const { item, drafts } = get();
+      const choices = change(drafts[item.id]?.choices ?? item.value ?? []);
+      if (choices.length > 0) return answer({ choices });
+      // With no answer, a remembered fact would show all its ticks again.
+      editDraft({ choices });
+      return commit(writes.clearAnswer, { keepsDraft: true });
+    }),
+    cantDo: inTurn(async (cantDoReason, { forRestOfPart } = {}) => {
+      const { item, restOfPart } = get();
+      const items = [item, ...(forRestOfPart ? restOfPart : [])];
+      editDraft(null);
+      const isSaved = await commit(async () => {
+        for (const each of items)
+          await writes.saveAnswer(each, { cantDoReason });
+      });
+      if (isSaved) moveTo(onward(items.map(({ id }) => id)));
     }),
 
     pressKey: (key) => pressKey(key, get().failure),

@@ -3,6 +3,9 @@
 import { cleanText, isImplausible, likelyMeant, parseReading } from "@rules";
 import { pressKey } from "@/utils/padText";
 
+const signerOf = (item, { name }) =>
+  cleanText(name ?? item.result?.signerName ?? "");
+
 const SETTLE = {
   reading(writes, item, { text }) {
     const { value } = parseReading(text);
@@ -16,14 +19,18 @@ const SETTLE = {
       ? writes.saveAnswer(item, { text })
       : writes.clearAnswer(item),
 
-  async signature(writes, item, { name, strokes }, drawInk) {
+  async signature(writes, item, draft, drawInk) {
+    const { strokes } = draft;
     const picture = strokes?.length > 0 ? await drawInk() : null;
     await writes.saveSignature(item, {
       ...picture,
       erasesInk: Boolean(strokes),
-      signerName: cleanText(name ?? item.result?.signerName ?? ""),
+      signerName: signerOf(item, draft),
     });
   },
+
+  // Its only draft is "nothing ticked", which on leaving is no answer.
+  choice: (writes, item) => writes.clearAnswer(item),
 
   parts: (writes, item, { name }) =>
     writes.addParts(item, [cleanText(name)].filter(Boolean)),
@@ -38,6 +45,12 @@ export const settleDraft = (writes, item, draft, drawInk) =>
 
 /** Why a draft cannot be saved as it is: `{error}`, `{value, meant}` for a likely typo, or null. */
 export function doubtAbout(item, draft) {
+  if (item.step.type === "signature") {
+    const hasInk = (draft.strokes ?? item.photos).length > 0;
+    return hasInk && !signerOf(item, draft)
+      ? { error: "Give the signer's name" }
+      : null;
+  }
   if (item.step.type !== "reading" || draft.confirmed) return null;
   const { value, error } = parseReading(draft.text);
   if (error) return { error };

@@ -1,5 +1,5 @@
 // Which step comes next. A place is an item's id, or SUMMARY.
-import { optionInName } from "@rules";
+import { isAnswered, optionInName } from "@rules";
 
 export const SUMMARY = "summary";
 
@@ -29,15 +29,29 @@ export function startingPlace(evaluation, place) {
   return evaluation.asked.find(isOpen)?.id ?? SUMMARY;
 }
 
-/** After a detour, only steps that have become necessary come before `returnTo`. */
-export function placeAfter(evaluation, place, returnTo) {
+/** After a detour, only steps that have become necessary come before `returnTo`. `passed` are places just answered. */
+export function placeAfter(evaluation, place, returnTo, passed = []) {
   const from = indexOf(evaluation, place) + 1;
+  const isNext = (item) => isToShow(item) && !passed.includes(item.id);
   if (!returnTo)
-    return evaluation.items.slice(from).find(isToShow)?.id ?? SUMMARY;
+    return evaluation.items.slice(from).find(isNext)?.id ?? SUMMARY;
   const necessary = evaluation.items
     .slice(from, Math.max(from, indexOf(evaluation, returnTo)))
     .find((item) => isAsked(item) && item.step.required && !item.done);
   return necessary?.id ?? startingPlace(evaluation, returnTo);
+}
+
+/** The later steps of a place's part for which its "can't do" could stand too. */
+export function restOfPart(evaluation, place) {
+  const [item, ...later] = evaluation.items.slice(indexOf(evaluation, place));
+  if (!item?.part) return [];
+  return later.filter(
+    (each) =>
+      each.part === item.part &&
+      each.step.allowCantDo &&
+      isAsked(each) &&
+      !isAnswered(each),
+  );
 }
 
 const askedBefore = (evaluation, place) =>

@@ -1,16 +1,15 @@
 // What the screen is given to draw.
-import { describeAnswer, flagsOf } from "@rules";
-import { itemAt, stepsBefore } from "./moves";
+import { describeAnswer, flagsOf, isAnswered } from "@rules";
+import { itemAt, restOfPart, stepsBefore } from "./moves";
 
 export const viewOf = (evaluation, place) => ({
   evaluation,
   place,
   item: itemAt(evaluation, place),
   stepsBefore: stepsBefore(evaluation, place),
+  restOfPart: restOfPart(evaluation, place),
   partCount: evaluation.items.flatMap(({ parts }) => parts ?? []).length,
 });
-
-export const isAnswered = (item) => item.value !== null || Boolean(item.cantDo);
 
 /** What a write has just committed. */
 export const receiptFor = (item) => ({

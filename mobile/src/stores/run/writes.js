@@ -1,5 +1,5 @@
 // Each write commits to the storage first, then gives the change to the run's record.
-import { answerFields, optionInName, slotId } from "@rules";
+import { answerFields, optionInName, slotId, withPartRemoved } from "@rules";
 import { z } from "zod";
 
 const answerSchema = z.object(answerFields);
@@ -75,7 +75,7 @@ export function createWrites(storage, getRecord, apply) {
   async function retirePart(part) {
     await storage.retirePart(part);
     const { basis } = getRecord();
-    const parts = basis.parts.filter(({ id }) => id !== part.id);
+    const parts = withPartRemoved(basis.parts, part.id);
     apply({ basis: { ...basis, parts } });
   }
 

@@ -1,15 +1,16 @@
 import Choice from "../../Choice";
 import Question from "../Question";
 
-export default function ChoiceStep({ item, actions }) {
-  const { step, value } = item;
+export default function ChoiceStep({ item, draft, actions }) {
+  const { step } = item;
+  const value = draft?.choices ?? item.value;
   const chooseOne = (id) =>
     actions.answer({ choices: [id] }, { movesOn: true });
   function chooseMany(choices) {
     const had = value ?? [];
     const added = choices.filter((id) => !had.includes(id));
     const dropped = had.filter((id) => !choices.includes(id));
-    actions.editList("choices", (now) =>
+    actions.editChoices((now) =>
       [...new Set([...now, ...added])].filter((id) => !dropped.includes(id)),
     );
   }

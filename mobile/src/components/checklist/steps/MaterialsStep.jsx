@@ -6,6 +6,7 @@ import RowGroup from "../../RowGroup";
 import StatusPill from "../../StatusPill";
 import Text from "../../Text";
 import DoseCard from "../DoseCard";
+import FlaggedPill from "../FlaggedPill";
 import MaterialSheet from "../MaterialSheet";
 import { formFor, productsToOffer } from "../materialForm";
 import StepTitle from "../StepTitle";
@@ -21,7 +22,6 @@ export default function MaterialsStep({
 }) {
   const rows = Array.isArray(item.value) ? item.value : [];
   const { suggestions, gaps, warning, rowsToCheck } = item.doses ?? NO_ADVICE;
-  const editRows = (change) => actions.editList("materials", change);
 
   // Saving a dose again vouches for it against the readings as they now are.
   function saveRow(row) {
@@ -30,12 +30,17 @@ export default function MaterialsStep({
     );
     const checked = { ...row, dose: (row.dose && advice?.row.dose) ?? null };
     const at = draft.index ?? rows.length;
-    editRows((now) => [...now.slice(0, at), checked, ...now.slice(at + 1)]);
+    actions.editMaterials((now) => [
+      ...now.slice(0, at),
+      checked,
+      ...now.slice(at + 1),
+    ]);
   }
 
   return (
     <>
       <StepTitle item={item} cramped={suggestions.length > 1} />
+      {item.problem && <FlaggedPill />}
       {warning && <Notice tone="red" title={warning} />}
       {rows.length > 0 && (
         <RowGroup>
@@ -66,7 +71,7 @@ export default function MaterialsStep({
             number={suggestions.indexOf(suggestion) + 1}
             count={suggestions.length}
             onTake={() =>
-              editRows((now) => [
+              actions.editMaterials((now) => [
                 ...now.filter(
                   ({ productId }) => productId !== suggestion.row.productId,
                 ),
@@ -95,7 +100,9 @@ export default function MaterialsStep({
           onChange={actions.editDraft}
           onSave={saveRow}
           onRemove={() =>
-            editRows(() => rows.filter((_, index) => index !== draft.index))
+            actions.editMaterials(() =>
+              rows.filter((_, index) => index !== draft.index),
+            )
           }
           onClose={() => actions.editDraft(null)}
         />

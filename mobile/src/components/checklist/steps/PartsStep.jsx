@@ -4,7 +4,7 @@ import { View } from "react-native";
 import Button from "../../Button";
 import Dialog from "../../Dialog";
 import IconButton from "../../IconButton";
-import { Plus, Trash } from "../../icons";
+import { Plus, RotateCcw, Trash } from "../../icons";
 import Labelled from "../../Labelled";
 import Row from "../../Row";
 import RowGroup from "../../RowGroup";
@@ -35,10 +35,24 @@ function NumberedParts({ item, room, onAdd }) {
   );
 }
 
+function PartRow({ part: { name, removed }, onRemove, onPutBack }) {
+  const button = removed
+    ? { icon: RotateCcw, label: `Put back ${name}`, onPress: onPutBack }
+    : { icon: Trash, label: `Remove ${name}`, onPress: onRemove };
+  return (
+    <Row
+      title={name}
+      subtitle={removed && "Removed today"}
+      actions={<IconButton guarded {...button} />}
+    />
+  );
+}
+
 export default function PartsStep({ item, draft, partCount, actions }) {
   const [retiring, setRetiring] = useState(null);
   const { noun, suggestions } = item.section.repeat;
   const room = LIMITS.partsPerSite - partCount;
+  const present = item.parts.filter(({ removed }) => !removed);
   const remove = (part) =>
     part.added ? actions.retirePart(part) : setRetiring(part);
 
@@ -76,19 +90,13 @@ export default function PartsStep({ item, draft, partCount, actions }) {
         </>
       )}
       {item.parts.length > 0 && (
-        <RowGroup title={`At this site: ${item.parts.length}`}>
+        <RowGroup title={`At this site: ${present.length}`}>
           {item.parts.map((part) => (
-            <Row
+            <PartRow
               key={part.id}
-              title={part.name}
-              actions={
-                <IconButton
-                  guarded
-                  icon={Trash}
-                  label={`Remove ${part.name}`}
-                  onPress={() => remove(part)}
-                />
-              }
+              part={part}
+              onRemove={() => remove(part)}
+              onPutBack={() => actions.addParts(() => [part.name])}
             />
           ))}
         </RowGroup>
@@ -98,7 +106,7 @@ export default function PartsStep({ item, draft, partCount, actions }) {
           visible
           danger
           title={`Remove ${retiring.name}?`}
-          message="This visit and later ones will not ask about it. Its history is kept."
+          message="It is not asked about again, and the office is told. Its answers so far are kept."
           confirmTitle="Remove"
           onConfirm={() => {
             setRetiring(null);

@@ -9,7 +9,7 @@ import StoredPicture from "../StoredPicture";
 
 const NO_STROKES = [];
 
-export default function SignatureStep({ item, draft, actions }) {
+export default function SignatureStep({ item, draft, error, actions }) {
   const saved = draft?.strokes ? null : item.photos[item.photos.length - 1];
   const strokes = draft?.strokes ?? NO_STROKES;
   const name = draft?.name ?? item.result?.signerName ?? "";
@@ -41,6 +41,7 @@ export default function SignatureStep({ item, draft, actions }) {
         autoCorrect={false}
         maxLength={LIMITS.nameLength}
         value={name}
+        error={error}
         onChangeText={(text) => actions.editDraft({ name: text })}
       />
       {hasInk && (

@@ -39,6 +39,11 @@ const SWITCHES = [
     subtitle: "The worker's own, such as a licence number.",
   },
   {
+    name: "tellsOffice",
+    title: "Tell the office",
+    subtitle: "A visit with this note is listed under Needs attention.",
+  },
+  {
     name: "identifiesWorker",
     title: "Identifies the worker",
     subtitle: "Kept out of site history, and erased with their account.",

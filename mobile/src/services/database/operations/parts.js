@@ -3,6 +3,7 @@ import {
   LIMITS,
   partId as partIdOf,
   sitePartSchema,
+  withPartRemoved,
 } from "../../../../../rules/index.js";
 import { record } from "../outbox.js";
 import { siteBasis } from "../queries/visits.js";
@@ -53,12 +54,13 @@ export async function addPart(tx, { visitId, ...input }) {
     siblings.filter(({ retiredAt }) => !retiredAt).find(isNamesake(fields)) ??
     (await createPart(tx, fields, siblings));
   const { id, kind, name } = part;
-  await changeVisitParts(tx, visitId, (parts) => {
-    const others = parts.filter((other) => other.id !== id);
-    return others.length < parts.length
-      ? parts
-      : [...parts, { id, kind, name, added: true }];
-  });
+  await changeVisitParts(tx, visitId, (parts) =>
+    parts.some((each) => each.id === id)
+      ? parts.map((each) =>
+          each.id === id && each.removed ? { id, kind, name } : each,
+        )
+      : [...parts, { id, kind, name, added: true }],
+  );
   return part;
 }
 
@@ -79,6 +81,6 @@ export async function retirePart(tx, { visitId, partId }) {
   await getOrRefuse(tx, "siteParts", partId);
   await recordPart(tx, partId, { retiredAt: tx.now() });
   await changeVisitParts(tx, visitId, (parts) =>
-    parts.filter(({ id }) => id !== partId),
+    withPartRemoved(parts, partId),
   );
 }
