@@ -1,4 +1,5 @@
 import { formatNumber, isOutside } from "@rules";
+import { memo } from "react";
 import { View } from "react-native";
 import Text from "../Text";
 import Touchable from "../Touchable";
@@ -13,6 +14,25 @@ function coloursFor(chosen, outside) {
   return { ground: "border-green bg-greenGround", ink: "green" };
 }
 
+const Pick = memo(function Pick({ pick, chosen, outside, variant, onPick }) {
+  const { ground, ink } = coloursFor(chosen, outside);
+  return (
+    <Touchable
+      guarded
+      role="radio"
+      checked={chosen}
+      label={formatNumber(pick)}
+      accessibilityHint={outside ? "Out of range" : undefined}
+      className={`flex-1 items-center justify-center rounded-full border-2 ${ground}`}
+      onPress={() => onPick(pick)}
+    >
+      <Text variant={variant} tone={ink} maxFontSizeMultiplier={1.15}>
+        {formatNumber(pick)}
+      </Text>
+    </Touchable>
+  );
+});
+
 /** A reading's usual values. They are round and coloured, so as not to be taken for the pad's digits. */
 export default function QuickPicks({ picks, range, value, onPick }) {
   const rows = [picks.slice(0, IN_A_ROW), picks.slice(IN_A_ROW)];
@@ -24,30 +44,14 @@ export default function QuickPicks({ picks, range, value, onPick }) {
         (row, index) =>
           row.length > 0 && (
             <View key={index} className="flex-row gap-2">
-              {row.map((pick, column) => {
-                const outside = Boolean(range) && isOutside(pick, range);
-                const { ground, ink } = coloursFor(pick === value, outside);
-                return (
-                  <Touchable
-                    guarded
-                    key={column}
-                    role="radio"
-                    checked={pick === value}
-                    label={formatNumber(pick)}
-                    accessibilityHint={outside ? "Out of range" : undefined}
-                    className={`flex-1 items-center justify-center rounded-full border-2 ${ground}`}
-                    onPress={() => onPick(pick)}
-                  >
-                    <Text
-                      variant={variant}
-                      tone={ink}
-                      maxFontSizeMultiplier={1.15}
-                    >
-                      {formatNumber(pick)}
-                    </Text>
-                  </Touchable>
-                );
-              })}
+              {row.map((pick, column) => (
+                <Pick
+                  key={column}
+                  {...{ pick, variant, onPick }}
+                  chosen={pick === value}
+                  outside={Boolean(range) && isOutside(pick, range)}
+                />
+              ))}
             </View>
           ),
       )}

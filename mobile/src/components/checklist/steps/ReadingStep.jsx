@@ -1,4 +1,5 @@
 import { parseReading } from "@rules";
+import { useCallback } from "react";
 import NumberDisplay from "../NumberDisplay";
 import NumberPad from "../NumberPad";
 import Question from "../Question";
@@ -15,6 +16,11 @@ export default function ReadingStep({ item, draft, error, actions }) {
   const { value } = parseReading(text);
 
   const onKey = actions.pressKey;
+  const onDelete = useCallback(() => onKey("Backspace"), [onKey]);
+  const onPick = useCallback(
+    (numberValue) => actions.answer({ numberValue }, { movesOn: true }),
+    [actions],
+  );
   useHardwareKeys({ onKey, onEnter: actions.next });
 
   return (
@@ -24,16 +30,14 @@ export default function ReadingStep({ item, draft, error, actions }) {
         label="Reading"
         {...{ text, error }}
         {...readingWords(item, value)}
-        onDelete={() => onKey("Backspace")}
+        onDelete={onDelete}
       />
       {hasPicks && (
         <QuickPicks
           picks={step.picks}
           range={range}
           value={draft ? null : item.value}
-          onPick={(numberValue) =>
-            actions.answer({ numberValue }, { movesOn: true })
-          }
+          onPick={onPick}
         />
       )}
       <NumberPad onKey={onKey} tall={isRoomy} />
