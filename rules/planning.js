@@ -113,32 +113,19 @@ export function copyRange({ span, date, target, today }) {
   return { ...source, days, problem };
 }
 
+/** Every phone that copies a job by the same number of days makes the same job. */
+export const copyId = (job, days) => derivedId("copy", job.id, days);
+
 const keyOfWork = ({ date, siteId, templateId }) =>
   `${date}/${siteId}/${templateId}`;
 
 /**
- * Every phone that copies a site's checklist onto a day makes the same job,
- * whichever day it copies from. A second such job on that day has its own id.
- */
-export function copiesOf(jobs, days) {
-  const counts = new Map();
-  return jobs.map((job) => {
-    const { siteId, templateId, assigneeId, windowStart, windowEnd } = job;
-    const date = dayAfter(job.date, days);
-    const key = keyOfWork({ date, siteId, templateId });
-    counts.set(key, (counts.get(key) ?? 0) + 1);
-    const id = derivedId("copy", key, counts.get(key));
-    return { id, date, siteId, templateId, assigneeId, windowStart, windowEnd };
-  });
-}
-
-/**
- * Which of the `wanted` copies to add, and how many are left out, by reason.
+ * What copying `jobs` forward by `days` adds, and how many are left out, by reason.
  * `standing` are the jobs on the days copied to, and `madeIds` the copies that
  * were made before, wherever they are now.
  */
-export function planCopies({ wanted, today, standing, madeIds, ...live }) {
-  const ids = new Set(wanted.map(({ id }) => id));
+export function planCopies({ jobs, days, today, standing, madeIds, ...live }) {
+  const ids = new Set(jobs.map((job) => copyId(job, days)));
   const unmatched = new Map();
   for (const key of standing.filter(({ id }) => !ids.has(id)).map(keyOfWork)) {
     unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
@@ -160,7 +147,13 @@ export function planCopies({ wanted, today, standing, madeIds, ...live }) {
 
   const copies = [];
   const leftOut = {};
-  for (const copy of wanted) {
+  for (const job of jobs) {
+    const { siteId, templateId, assigneeId, windowStart, windowEnd } = job;
+    const copy = {
+      id: copyId(job, days),
+      date: dayAfter(job.date, days),
+      ...{ siteId, templateId, assigneeId, windowStart, windowEnd },
+    };
     const reason = reasonToLeaveOut(copy);
     if (reason) leftOut[reason] = (leftOut[reason] ?? 0) + 1;
     else copies.push(copy);

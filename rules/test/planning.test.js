@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import {
-  copiesOf,
+  copyId,
   copyRange,
   dayAfter,
   jobFormSchema,
@@ -25,7 +25,8 @@ const job = (fields) => ({
 
 const plan = (jobs, overrides) =>
   planCopies({
-    wanted: copiesOf(jobs, 7),
+    jobs,
+    days: 7,
     today: MONDAY,
     standing: [],
     madeIds: new Set(),
@@ -111,15 +112,14 @@ test("placing a stop renumbers only the stops that move", () => {
 test("a copy carries the plan and none of the work", () => {
   const window = { windowStart: "08:00", windowEnd: "10:00" };
   const done = job({ ...window, status: "completed", templateVersion: 1 });
-  const idAfter = (days) => copiesOf([done], days)[0].id;
   assert.deepEqual(plan([done]).copies, [
     {
-      id: idAfter(7),
+      id: copyId(done, 7),
       ...{ siteId, templateId, assigneeId, ...window },
       date: NEXT_MONDAY,
     },
   ]);
-  assert.notEqual(idAfter(7), idAfter(14));
+  assert.notEqual(copyId(done, 7), copyId(done, 14));
 });
 
 test("work that is already on the day is not copied again", () => {
@@ -145,7 +145,7 @@ test("one visit's copy does not stand in for a second visit to the site", () => 
   });
   assert.deepEqual(
     copies.map(({ id }) => id),
-    [copiesOf([morning, evening], 7)[1].id],
+    [copyId(evening, 7)],
   );
 });
 

@@ -1,5 +1,5 @@
 import {
-  copiesOf,
+  copyId,
   dayAfter,
   planCopies,
   PURGED_NAME,
@@ -153,10 +153,10 @@ const idsFrom = async (tx, statement, params) =>
 /** `{copies, leftOut}` for copying the jobs dated `from` to `to` forward by `days`. */
 export async function copyPlan(tx, { from, to, days }) {
   const jobs = await jobsBetween(tx, from, to);
-  const wanted = copiesOf(jobs, days);
-  const ids = wanted.map(({ id }) => id);
+  const ids = jobs.map((job) => copyId(job, days));
   return planCopies({
-    wanted,
+    jobs,
+    days,
     today: tx.today(),
     standing: await jobsBetween(tx, dayAfter(from, days), dayAfter(to, days)),
     // A deleted copy leaves the phone, but what was sent about it stays a while.
