@@ -48,8 +48,13 @@ export function closeRemovedParts(items) {
     const wasWorked = own.some(
       (item) => item.state === "asked" && !item.computed && isAnswered(item),
     );
-    for (const item of own.filter((each) => !(wasWorked && isAnswered(each)))) {
-      Object.assign(item, hiddenItem(item.step, item.part, item.section));
+    for (const item of own) {
+      Object.assign(
+        item,
+        wasWorked && isAnswered(item)
+          ? { done: true, needs: null }
+          : hiddenItem(item.step, item.part, item.section),
+      );
     }
   }
 }

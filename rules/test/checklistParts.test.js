@@ -17,14 +17,14 @@ function afterRemoving(name, { input }) {
   return startVisit({ ...input, basis: { ...input.basis, parts } }).evaluate();
 }
 
-const ofShed = ({ asked }) =>
-  titlesOf(asked.filter(({ part }) => part?.name === "Shed"));
+const ofShed = (items) =>
+  titlesOf(items.filter(({ part }) => part?.name === "Shed"));
 const messagesOf = ({ flags }) => flags.map(({ message }) => message);
 
 test("a removed part keeps today's answers, is asked no more, and is flagged", () => {
   const visit = secondVisit().answer({ "Shed: Activity": "Heavy" });
   const evaluation = afterRemoving("Shed", visit);
-  assert.deepEqual(ofShed(evaluation), ["Shed: Activity"]);
+  assert.deepEqual(ofShed(evaluation.asked), ["Shed: Activity"]);
   assert.deepEqual(evaluation.outsideRecord.resultIds, []);
   assert.deepEqual(messagesOf(evaluation), [
     "Station: Removed Shed",
@@ -34,12 +34,29 @@ test("a removed part keeps today's answers, is asked no more, and is flagged", (
 
 test("a part removed before any answer leaves only its flag", () => {
   const evaluation = afterRemoving("Shed", secondVisit());
-  assert.deepEqual(ofShed(evaluation), []);
+  assert.deepEqual(ofShed(evaluation.asked), []);
   assert.deepEqual(messagesOf(evaluation), ["Station: Removed Shed"]);
+});
+
+test("a removed part's half answer does not hold up the visit", () => {
+  const { input } = secondVisit();
+  const steps = input.template.steps.map((step) =>
+    step.label === "Activity" ? { ...step, type: "photo", minPhotos: 2 } : step,
+  );
+  const visit = startVisit({
+    ...input,
+    template: { ...input.template, steps },
+  });
+  visit.answer({ "Shed: Activity": { photoCount: 1 } });
+  const { asked, missing } = afterRemoving("Shed", visit);
+  assert.deepEqual([asked, missing].map(ofShed), [["Shed: Activity"], []]);
 });
 
 test("a part added by mistake in this visit leaves nothing", () => {
   const visit = firstVisit().answer({ "Shed: Activity": "Heavy" });
   const evaluation = afterRemoving("Shed", visit);
-  assert.deepEqual([ofShed(evaluation), messagesOf(evaluation)], [[], []]);
+  assert.deepEqual(
+    [ofShed(evaluation.asked), messagesOf(evaluation)],
+    [[], []],
+  );
 });

@@ -205,7 +205,7 @@ test("a known part that is removed keeps its answers and is flagged, unless it i
     await phone.run(saveAnswer, { ...visit.slot("Runs"), partId, answer });
     await phone.run(retirePart, { visitId, partId });
   }
-  await add("Front", { visitId });
+  assert.equal((await add("Side", { visitId })).order, zones[1].order);
   await visit.complete();
   await phone.sync();
 
@@ -213,7 +213,7 @@ test("a known part that is removed keeps its answers and is flagged, unless it i
   assert.equal(results.length, 2);
   assert.deepEqual(
     visits[0].flags.map(({ message }) => message),
-    ["Zone: Removed Side"],
+    ["Zone: Removed Front"],
   );
 });
 

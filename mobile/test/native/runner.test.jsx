@@ -39,6 +39,7 @@ function showRunner(...steps) {
   }
   const storage = {
     saveAnswer: save,
+    clearAnswer: async () => {},
     async saveSignature(slot, signature) {
       const row = await save(slot, signature);
       return { results: [row], photos: [row] };
@@ -131,6 +132,17 @@ describe("while a pick is on its way to the disk", () => {
     disk.isFull = false;
     await tap("Try again");
     expect(numbersOn(disk)).toEqual([7.4]);
+  });
+
+  test("Can't do on the next step does not open over a failure", async () => {
+    const { disk, release } = await pickSlowly({
+      ...SKIMMED,
+      allowCantDo: true,
+    });
+    await tap("Can't do");
+    disk.isFull = true;
+    await release();
+    expect(screen.queryByText("Why can't you do it?")).toBeNull();
   });
 
   test.each([
@@ -298,7 +310,12 @@ test("unticking all of a remembered choice does not tick it again", async () => 
     },
   });
   act(() => actions.open(id));
-  for (const { label } of options) await tap(label, "checkbox");
+  await tap("Cooler", "checkbox");
+  await tap("Furnace", "checkbox");
+  const release = holdWrites(disk);
+  await tap("Pump", "checkbox");
+  expect(screen.getByRole("checkbox", { name: "Furnace" })).not.toBeChecked();
+  await release();
   expect(disk.saved.at(-1).choices).toEqual(["Pump"]);
 });
 

@@ -28,7 +28,10 @@ export default function Runner({
   const { item, evaluation, stepsBefore, saved, failure, doubt, actions } = run;
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-  const askWhyNot = useCallback(() => setSheet("cantDo"), []);
+  const askWhyNot = useCallback(
+    () => actions.onThisStep(() => setSheet("cantDo")),
+    [actions],
+  );
   const leave = useCallback(async () => {
     if (await actions.prepareToLeave()) onLeave();
     else setSheet("unsaved");

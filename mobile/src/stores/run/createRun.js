@@ -43,7 +43,7 @@ export function createRun({ record, progress, storage }) {
   const { getState: get, setState: set } = store;
   const inTurn = takingTurns(() => get().place);
 
-  // A write reaches the screen with the move that follows it, so a tap costs one render.
+  // A write reaches the screen with the move that follows it, which saves a render.
   const writes = createWrites(
     storage,
     () => record,
@@ -154,8 +154,8 @@ export function createRun({ record, progress, storage }) {
 
   function answer(fields, { movesOn } = {}) {
     const { item, drafts } = get();
-    // A tap replaces the draft even if its write fails, or a retry would save the draft.
-    if (settlesOnLeaving(item) && drafts[item.id]) editDraft(null);
+    // A pick replaces typed digits even if its write fails, or a retry would save them.
+    if (item.step.type === "reading" && drafts[item.id]) editDraft(null);
     return commit(() => writes.saveAnswer(item, fields), {
       ahead: movesOn && viewAfter(fields),
       value: tappedValue(item, fields),
@@ -183,6 +183,8 @@ export function createRun({ record, progress, storage }) {
     prepareToLeave: inTurn(() => settle().then(() => !get().failure), {
       anyStep: true,
     }),
+    /** Waits for the write in hand, and does nothing if that brought another step back. */
+    onThisStep: inTurn((action) => action()),
     answer: inTurn(answer),
     clear: inTurn(() => commit(writes.clearAnswer)),
     /** `change` gets the rows as they are in its turn, so two quick taps both count. */
@@ -196,10 +198,12 @@ export function createRun({ record, progress, storage }) {
     editChoices: inTurn((change) => {
       const { item, drafts } = get();
       const choices = change(drafts[item.id]?.choices ?? item.value ?? []);
-      if (choices.length > 0) return answer({ choices });
-      // With no answer, a remembered fact would show all its ticks again.
       editDraft({ choices });
-      return commit(writes.clearAnswer, { keepsDraft: true });
+      // With no answer and no draft, a remembered fact would show all its ticks again.
+      const keepsDraft = choices.length === 0;
+      return commit(() => settleDraft(writes, item, { choices }), {
+        keepsDraft,
+      });
     }),
     cantDo: inTurn(async (cantDoReason, { forRestOfPart } = {}) => {
       const { item, restOfPart } = get();

@@ -29,8 +29,10 @@ const SETTLE = {
     });
   },
 
-  // Its only draft is "nothing ticked", which on leaving is no answer.
-  choice: (writes, item) => writes.clearAnswer(item),
+  choice: (writes, item, { choices }) =>
+    choices.length > 0
+      ? writes.saveAnswer(item, { choices })
+      : writes.clearAnswer(item),
 
   parts: (writes, item, { name }) =>
     writes.addParts(item, [cleanText(name)].filter(Boolean)),

@@ -106,7 +106,7 @@ export default function PartsStep({ item, draft, partCount, actions }) {
           visible
           danger
           title={`Remove ${retiring.name}?`}
-          message="It is not asked about again, and the office is told. Its answers so far are kept."
+          message="It is not asked about again. Its answers are kept, and the office is told when you complete the job."
           confirmTitle="Remove"
           onConfirm={() => {
             setRetiring(null);

@@ -39,7 +39,8 @@ async function createPart(tx, fields, siblings) {
       `A site has at most ${LIMITS.partsPerSite} parts.`,
     );
   }
-  const order = Math.max(0, ...live.map((part) => part.order ?? 0)) + 1;
+  const order =
+    retired?.order ?? Math.max(0, ...live.map((part) => part.order ?? 0)) + 1;
   await recordPart(tx, id, { ...fields, order, retiredAt: null });
   return tx.get("siteParts", id);
 }
