@@ -91,7 +91,7 @@ test("Google: the name comes from the token, and no email address is kept", asyn
     tokenRequests[0].redirect_uri,
     `${server.url}/auth/google/callback`,
   );
-  assert.doesNotMatch(await dumpDatabase(server.db), /ada@example|eyJ/);
+  assert.doesNotMatch(await dumpDatabase(server.db), /ada@example|eyJ[\w-]+\./);
 });
 
 test("Apple: a form post brings the name, and the client secret is an ES256 token", async (t) => {

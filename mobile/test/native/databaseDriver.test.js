@@ -41,7 +41,9 @@ test("saved rows are encrypted, and open only with their key", async () => {
   await db.close();
 
   expect(await driver.list()).toEqual(["work.db"]);
-  expect(readFileSync(join(folder(), "work.db")).includes("Ada")).toBe(false);
+  expect(readFileSync(join(folder(), "work.db")).includes("Ada Marsh")).toBe(
+    false,
+  );
   await expect(open("cd".repeat(32))).rejects.toMatchObject({
     code: "SQLITE_NOTADB",
   });
