@@ -81,10 +81,9 @@ export function applyJobChange(job, change) {
 
 /** What the same change does to its author's visit. */
 export function applyVisitChange(visit, change) {
-  const completes =
-    change.status === "completed" && raisesStatus(visit, change);
+  const finishes = isFinished(change) && raisesStatus(visit, change);
   const next = withStatus(visit, change);
   for (const field of POSITION_FIELDS) next[field] ??= change[field] ?? null;
-  if (completes && change.basis) next.basis = change.basis;
+  if (finishes && change.basis) next.basis = change.basis;
   return next;
 }

@@ -14,7 +14,7 @@ const isEarlierThan = (visit) => {
 };
 
 /**
- * `parts` and `memory` are the site's as they are now. Only a completed visit
+ * `parts` and `memory` are the site's as they are now. Only a finished visit
  * has a basis of its own; any other is read against what came before it.
  */
 export function readVisit({ parts = [], memory = [], ...rows }) {

@@ -7,6 +7,7 @@ import {
   attachPosition,
   clearAnswer,
   correctFact,
+  completeJob,
   lastAnswer,
   loadVisit,
   renamePart,
@@ -192,30 +193,37 @@ test("the office's unsent correction shows over a download", async (t) => {
   );
 });
 
-test("a known part that is removed keeps its answers and is flagged, unless it is put back", async (t) => {
-  const { crew, job, phone } = await workerWithJob(t, { content: IRRIGATION });
-  const add = (name, place) =>
-    phone.run(addPart, { ...place, kind: "zone", name });
-  const { siteId } = job;
-  const zones = [await add("Front", { siteId }), await add("Side", { siteId })];
-  const visit = await begin(phone, job);
-  const { visitId } = visit;
-  for (const { id: partId } of zones) {
-    const answer = { boolValue: true };
-    await phone.run(saveAnswer, { ...visit.slot("Runs"), partId, answer });
-    await phone.run(retirePart, { visitId, partId });
-  }
-  assert.equal((await add("Side", { visitId })).order, zones[1].order);
-  await visit.complete();
-  await phone.sync();
+for (const finish of [completeJob, skipJob]) {
+  test(`after ${finish.name}, a removed part has its answers and a flag, unless it was put back`, async (t) => {
+    const { crew, job, phone } = await workerWithJob(t, {
+      content: IRRIGATION,
+    });
+    const add = (name, place) =>
+      phone.run(addPart, { ...place, kind: "zone", name });
+    const { siteId } = job;
+    const zones = [
+      await add("Front", { siteId }),
+      await add("Side", { siteId }),
+    ];
+    const visit = await begin(phone, job);
+    const { visitId } = visit;
+    for (const { id: partId } of zones) {
+      const answer = { boolValue: true };
+      await phone.run(saveAnswer, { ...visit.slot("Runs"), partId, answer });
+      await phone.run(retirePart, { visitId, partId });
+    }
+    assert.equal((await add("Side", { visitId })).order, zones[1].order);
+    await phone.run(finish, { visitId, reason: "Weather" });
+    await phone.sync();
 
-  const { visits, results } = await pull(crew.owner);
-  assert.equal(results.length, 2);
-  assert.deepEqual(
-    visits[0].flags.map(({ message }) => message),
-    ["Zone: Removed Front"],
-  );
-});
+    const { visits, results } = await pull(crew.owner);
+    assert.equal(results.length, 2);
+    assert.deepEqual(
+      visits[0].flags.map(({ message }) => message),
+      ["Zone: Removed Front"],
+    );
+  });
+}
 
 test("parts that a worker adds, renames and retires reach the visit and the site", async (t) => {
   const { crew, job, phone, visit } = await atPool(t, IRRIGATION);

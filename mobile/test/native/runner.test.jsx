@@ -1,92 +1,12 @@
-import { NavigationContainer } from "@react-navigation/native";
-import { starters, templateContentSchema } from "@rules";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { BackHandler, Platform } from "react-native";
 import Svg from "react-native-svg";
-import { useStore } from "zustand";
-import AppFrame from "@/components/AppFrame";
-import Runner from "@/components/checklist/Runner";
-import { createRun } from "@/stores/run/createRun";
-import { createPracticeRun } from "@/stores/run/practiceRun";
-import { useBounceSpot } from "@/utils/bounce";
-import log from "@/utils/log";
-
-jest.mock("@/stores/session", () => ({ session: {} }));
+import { holdWrites, passTime, showRunner, tap } from "./support/runner";
 
 const PNG_HEADER = "iVBORw0KGgoAAAANSUhEUgAAAUAAAADA";
 const reading = (label) => ({ type: "reading", label, picks: [7.4] });
 const SKIMMED = { type: "check", label: "Skimmed" };
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  jest.spyOn(log, "error").mockImplementation(() => {});
-});
-afterEach(() => jest.restoreAllMocks());
-
-const Live = ({ store, ...exits }) => (
-  <Runner run={useStore(store)} title="Ada Marsh" {...exits} />
-);
-
-/** The runner on a `disk` that can be full, or wait for a promise. A step's `onFile` is its memory entry. */
-function showRunner(...steps) {
-  const disk = { saved: [], isFull: false, busy: null };
-  async function save(slot, fields) {
-    await disk.busy;
-    if (disk.isFull) throw new Error("Disk full");
-    disk.saved.push(fields);
-    return { id: randomUUID(), ...slot, ...fields };
-  }
-  const storage = {
-    saveAnswer: save,
-    clearAnswer: async () => {},
-    async saveSignature(slot, signature) {
-      const row = await save(slot, signature);
-      return { results: [row], photos: [row] };
-    },
-    saveProgress: async () => {},
-    photoUri: async () => null,
-  };
-  const template = templateContentSchema.parse({
-    name: "Pool check",
-    steps: steps.map((step) => ({ id: randomUUID(), ...step })),
-  });
-  const basis = { memory: steps.flatMap(({ onFile }) => onFile ?? []) };
-  const record = {
-    template,
-    basis,
-    results: [],
-    photos: [],
-    date: "2027-03-10",
-  };
-  const store = createRun({ record, storage });
-  const exits = { onLeave: jest.fn(), onComplete: jest.fn() };
-  render(
-    <AppFrame sunMode>
-      <NavigationContainer>
-        <Live store={store} {...exits} />
-      </NavigationContainer>
-    </AppFrame>,
-  );
-  return { disk, ...exits, actions: store.getState().actions };
-}
-
-const passTime = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
-
-async function tap(name, role = "button") {
-  act(() => useBounceSpot.setState({ spot: null }));
-  fireEvent.press(screen.getByRole(role, { name }));
-  await passTime();
-}
-
-function holdWrites(disk) {
-  let release;
-  disk.busy = new Promise((resolve) => (release = resolve));
-  return () => {
-    release();
-    return passTime();
-  };
-}
 
 const numbersOn = (disk) => disk.saved.map((row) => row.numberValue);
 
@@ -246,40 +166,6 @@ test.each([
   ]);
 });
 
-const starter = (name) => starters.find(({ slug }) => slug === name).content;
-
-test("spa service opens on adding the spa where only a pool is on file", () => {
-  const pool = { id: randomUUID(), kind: "water", name: "Pool" };
-  const record = {
-    template: starter("pool-spa"),
-    basis: { parts: [pool], memory: [] },
-    date: "2027-03-10",
-  };
-  const { item } = createRun({ record, storage: {} }).getState();
-  expect(item.suggestedNames).toEqual(["Spa"]);
-});
-
-test("a part added as Spa is recorded as one and not asked, and Back corrects it", async () => {
-  const run = createPracticeRun(starter("pool-weekly"));
-  const { actions } = run.getState();
-  const shown = () => run.getState().item;
-  const valueOf = (title) =>
-    run.getState().evaluation.asked.find((item) => item.title === title).value;
-  await actions.addParts(() => ["spa", "Main"]);
-  expect(valueOf("Main: Pool or spa?")).toBeNull();
-  await actions.next();
-  expect(shown().title).toBe("spa: Volume");
-
-  await actions.back();
-  const [pool, spa] = shown().step.options;
-  expect(shown().value).toEqual([spa.id]);
-  await actions.answer({ choices: [pool.id] });
-  await actions.back();
-  await actions.addParts(() => ["spa"]);
-  await actions.next();
-  expect(shown().value).toEqual([pool.id]);
-});
-
 test("a signature with no name stays on its step, though the step is optional", async () => {
   const { disk, actions } = showRunner({ type: "signature", label: "Sign" });
   act(() => actions.editDraft({ strokes: ["M0 0L90 40"], name: " " }));
@@ -319,23 +205,42 @@ test("unticking all of a remembered choice does not tick it again", async () => 
   expect(disk.saved.at(-1).choices).toEqual(["Pump"]);
 });
 
-test("one reason can stand for the rest of a part, and for no other part", async () => {
-  const run = createPracticeRun(starter("cleaning"));
-  const { actions } = run.getState();
-  await actions.addParts(() => ["Restroom", "Lobby"]);
-  await actions.next();
-  await actions.answer({ boolValue: true }, { movesOn: true });
-  await actions.answer({ boolValue: true }, { movesOn: true });
-  await actions.cantDo("No access", { forRestOfPart: true });
-  const { item, evaluation } = run.getState();
-  expect(item.title).toBe("Lobby: Sinks or toilets here?");
-  const restroom = evaluation.asked.filter(
-    ({ part }) => part?.name === "Restroom",
-  );
-  expect(restroom.map(({ value, cantDo }) => cantDo ?? value)).toEqual([
-    true,
-    true,
-    ...Array(5).fill("No access"),
-  ]);
-  expect(evaluation.flags).toHaveLength(5);
+describe("products", () => {
+  const products = [{ id: "salt", name: "Salt", unit: "lb" }];
+  const ADDED = { type: "materials", label: "Added", products };
+  const namesOn = (disk) => disk.saved.at(-1).materials.map(({ name }) => name);
+  const add = ({ editMaterials }, name) =>
+    act(() =>
+      editMaterials((rows) => [...rows, { name, unit: "lb", amount: 1 }]),
+    );
+
+  test("one whose write failed is saved with the next", async () => {
+    const { disk, actions } = showRunner(ADDED);
+    disk.isFull = true;
+    await add(actions, "Chlorine");
+    disk.isFull = false;
+    await add(actions, "Soda");
+    expect(namesOn(disk)).toEqual(["Chlorine", "Soda"]);
+  });
+
+  test("a second Remove after a failed one removes no other", async () => {
+    const { disk, actions } = showRunner(ADDED);
+    for (const name of ["Chlorine", "Soda", "Acid"]) await add(actions, name);
+    await tap("1 lb Chlorine");
+    for (const isFull of [true, false]) {
+      disk.isFull = isFull;
+      await tap("Remove");
+    }
+    expect(namesOn(disk)).toEqual(["Soda", "Acid"]);
+  });
+
+  test("a saved form that a kill brings back adds no second row", async () => {
+    const { disk, actions, store } = showRunner(ADDED);
+    for (const name of ["Add a product", "Salt", "8"]) await tap(name);
+    const [form] = Object.values(store.getState().drafts);
+    await tap("Save");
+    act(() => actions.editDraft(form));
+    await tap("Save");
+    expect(namesOn(disk)).toEqual(["Salt"]);
+  });
 });

@@ -77,8 +77,9 @@ async function settleVisit(rows, before) {
   if (visit.status === "completed") {
     visit.basis = basis;
     visit.flags = flagsOfCompleted(evaluation);
-    if (hasNewFlag(before.flags, visit.flags)) visit.reviewedAt = null;
   }
+  if (visit.status === "skipped") visit.flags = evaluation.flags;
+  if (hasNewFlag(before.flags, visit.flags)) visit.reviewedAt = null;
   visit.remembered = visit.isRecord
     ? rememberedOf({
         visit,

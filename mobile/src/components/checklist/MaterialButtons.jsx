@@ -18,7 +18,9 @@ export default function MaterialButtons({ item, lastAnswer, actions }) {
           className="shrink grow"
           variant="quiet"
           onPress={() =>
-            actions.editDraft(newForm(productsToOffer(item.step, lastAnswer)))
+            actions.editDraft(
+              newForm(productsToOffer(item.step, lastAnswer), count),
+            )
           }
         />
       )}

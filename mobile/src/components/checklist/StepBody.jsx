@@ -61,6 +61,7 @@ export default function StepBody({ run }) {
       key={REDRAWN.includes(item.step.type) ? undefined : item.id}
       {...{ actions, failure, partCount, lastAnswer }}
       item={shown}
+      asked={run.evaluation.asked}
       draft={run.drafts[item.id]}
       error={run.doubt?.error}
     />

@@ -4,14 +4,16 @@ import { ArrowRight } from "../icons";
 
 const TAPPED_ANSWERS = ["check", "choice"];
 
-function middleButton({ item, failure, actions }, onCantDo) {
+function middleButton({ item, drafts, failure, actions }, onCantDo) {
   if (failure)
     return { title: "Try again", variant: "main", onPress: actions.settle };
   const isTapped = TAPPED_ANSWERS.includes(item.step.type);
   if (item.cantDo || (isTapped && item.result)) {
     return { title: "Clear", onPress: actions.clear };
   }
-  if (item.step.allowCantDo && !item.done) {
+  const isErased =
+    item.state === "asked" && !item.remembered && drafts[item.id]?.text === "";
+  if (item.step.allowCantDo && (!item.done || isErased)) {
     return { title: "Can't do", onPress: onCantDo };
   }
   return null;

@@ -27,9 +27,13 @@ export function productsToOffer({ products }, typedBefore) {
   return [...products, ...(typedBefore ?? []).filter(isOther)];
 }
 
-/** With products to offer, the form begins by choosing one. */
-export const newForm = (products) => ({
+/**
+ * With products to offer, the form begins by choosing one. Its `position` is fixed
+ * now, so that saving it again after a failure or a kill adds no second row.
+ */
+export const newForm = (products, position) => ({
   ...formFor({}),
+  position,
   chosen: products.length === 0,
 });
 

@@ -77,6 +77,14 @@ export default function Findings({ visit, evaluation, onRefresh }) {
         title={counted(flags.length, "flag")}
         lines={flags.map(({ message }) => message)}
       />
+      {visit.status === "skipped" &&
+        flags.some(({ kind }) => kind === "changedFact") && (
+          <Notice
+            tone="amber"
+            title="The change was not remembered"
+            message="A skipped visit leaves the site's facts as they were. Correct them in Site log."
+          />
+        )}
       <ListNotice
         tone="amber"
         title="Missing from the record"

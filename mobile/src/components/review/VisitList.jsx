@@ -22,12 +22,15 @@ const reasonsOf = ({ conflicts, skipReason, flags }) =>
   ].filter(Boolean);
 
 function pillOf(visit) {
-  const { conflicts, flags, reviewedAt } = visit;
+  const { conflicts, flags, reviewedAt, status } = visit;
   if (reviewedAt) return { tone: "green", text: "Reviewed" };
   if (conflicts.length > 0) return { tone: "red", text: "Conflict" };
   if (flags.length === 0) return visitStatus(visit);
   const text = counted(flags.length, "flag");
-  return { tone: "amber", text };
+  return {
+    tone: "amber",
+    text: status === "skipped" ? `Skipped, ${text}` : text,
+  };
 }
 
 function VisitRow({

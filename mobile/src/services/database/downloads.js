@@ -34,7 +34,7 @@ const hasUnsent = (table) =>
     ? "false"
     : `id IN (SELECT entityId FROM outbox WHERE ${UNSENT})`;
 
-// The server learns a visit's basis and flags only when it is completed.
+// The server learns a visit's basis and flags only when it is finished.
 async function withLocalFields(tx, visits) {
   const held = await tx.byId(
     "visits",

@@ -189,11 +189,15 @@ export function createRun({ record, progress, storage }) {
     clear: inTurn(() => commit(writes.clearAnswer)),
     /** `change` gets the rows as they are in its turn, so two quick taps both count. */
     editMaterials: inTurn((change) => {
-      const { value } = get().item;
-      const materials = change(Array.isArray(value) ? value : []);
-      return materials.length > 0
-        ? answer({ materials })
-        : commit(writes.clearAnswer);
+      const { item, drafts, failure } = get();
+      const shown = failure?.value ?? item.value;
+      const materials = change(Array.isArray(shown) ? shown : []);
+      const save = () => writes.saveAnswer(item, { materials });
+      // After a failure, a form that is still open makes its own change again.
+      const value = drafts[item.id] ? failure?.value : materials;
+      return commit(materials.length > 0 ? save : writes.clearAnswer, {
+        value,
+      });
     }),
     editChoices: inTurn((change) => {
       const { item, drafts } = get();

@@ -29,7 +29,7 @@ export default function MaterialsStep({
       (each) => each.row.productId === row.productId,
     );
     const checked = { ...row, dose: (row.dose && advice?.row.dose) ?? null };
-    const at = draft.index ?? rows.length;
+    const at = draft.index ?? draft.position;
     actions.editMaterials((now) => [
       ...now.slice(0, at),
       checked,

@@ -1,4 +1,4 @@
-import { LIMITS, numberedPartNames } from "@rules";
+import { LIMITS, isAnswered, numberedPartNames, optionInName } from "@rules";
 import { useState } from "react";
 import { View } from "react-native";
 import Button from "../../Button";
@@ -48,13 +48,19 @@ function PartRow({ part: { name, removed }, onRemove, onPutBack }) {
   );
 }
 
-export default function PartsStep({ item, draft, partCount, actions }) {
+export default function PartsStep({ item, asked, draft, partCount, actions }) {
   const [retiring, setRetiring] = useState(null);
   const { noun, suggestions } = item.section.repeat;
   const room = LIMITS.partsPerSite - partCount;
   const present = item.parts.filter(({ removed }) => !removed);
+  const isWorked = ({ id }) =>
+    asked.some(
+      (each) => each.part?.id === id && isAnswered(each) && !optionInName(each),
+    );
   const remove = (part) =>
-    part.added ? actions.retirePart(part) : setRetiring(part);
+    part.added && !isWorked(part)
+      ? actions.retirePart(part)
+      : setRetiring(part);
 
   return (
     <>
@@ -106,7 +112,11 @@ export default function PartsStep({ item, draft, partCount, actions }) {
           visible
           danger
           title={`Remove ${retiring.name}?`}
-          message="It is not asked about again. Its answers are kept, and the office is told when you complete the job."
+          message={
+            retiring.added
+              ? "Its answers are left out of this visit."
+              : "It is not asked about again. Its answers are kept, and the office is told."
+          }
           confirmTitle="Remove"
           onConfirm={() => {
             setRetiring(null);

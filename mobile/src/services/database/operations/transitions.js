@@ -67,12 +67,21 @@ export async function startJob(tx, { jobId, position }) {
   });
 }
 
-async function finish(tx, visit, change) {
+/** A job that is skipped without being opened has no `evaluation`. */
+async function finish(tx, visit, evaluation, change) {
   const job = await getOrRefuse(tx, "jobs", visit.jobId);
   const isRecord = visit.run === job.run && raisesStatus(job, change);
-  await tx.put("visits", { ...visit, isRecord });
+  await tx.put("visits", {
+    ...visit,
+    isRecord,
+    flags: evaluation?.flags ?? [],
+  });
   await tx.remove("drafts", "WHERE visitId = ?", [visit.id]);
-  return recordChange(tx, visit, change);
+  // One that is too large to send is left out, and the server uses its own.
+  const basis = evaluation
+    ? basisSchema.safeParse(reliedBasis(evaluation)).data
+    : undefined;
+  return recordChange(tx, visit, { ...change, basis });
 }
 
 async function visitToSkip(tx, { jobId, visitId }) {
@@ -87,17 +96,14 @@ export async function skipJob(tx, { reason, position, ...target }) {
   const visit = await visitToSkip(tx, target);
   if (visit.status === "skipped") return visit;
   if (isFinished(visit)) throw alreadyFinished();
-  return finish(
-    tx,
-    { ...visit, basis: null },
-    {
-      status: "skipped",
-      skippedAt: await nextInstant(tx, visit),
-      skipReason,
-      skippedPosition: position ?? undefined,
-      visit: visit.startedAt ? undefined : seenBy(visit),
-    },
-  );
+  const evaluation = visit.basis && (await visitRecord(tx, visit)).evaluation;
+  return finish(tx, visit, evaluation, {
+    status: "skipped",
+    skippedAt: await nextInstant(tx, visit),
+    skipReason,
+    skippedPosition: position ?? undefined,
+    visit: visit.startedAt ? undefined : seenBy(visit),
+  });
 }
 
 export async function completeJob(tx, { visitId, position }) {
@@ -114,17 +120,11 @@ export async function completeJob(tx, { visitId, position }) {
   await removeResults(tx, visit, results.filter(among(resultIds)));
   await removePhotos(tx, visit, photos.filter(among(photoIds)));
   await keepLastAnswers(tx, evaluation);
-  return finish(
-    tx,
-    { ...visit, flags: evaluation.flags },
-    {
-      status: "completed",
-      completedAt: await nextInstant(tx, visit),
-      completedPosition: position ?? undefined,
-      // One that is too large to send is left out, and the server uses its own.
-      basis: basisSchema.safeParse(reliedBasis(evaluation)).data,
-    },
-  );
+  return finish(tx, visit, evaluation, {
+    status: "completed",
+    completedAt: await nextInstant(tx, visit),
+    completedPosition: position ?? undefined,
+  });
 }
 
 /** For a fix that came just after the transition named by `status` was saved. */
